@@ -1,0 +1,3 @@
+export type AccountReason = never;
+
+export const accountCalls = {};

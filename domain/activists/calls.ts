@@ -1,0 +1,3 @@
+export type ActivistsReason = never;
+
+export const activistsCalls = {};

@@ -1,0 +1,3 @@
+export type AssistantsReason = never;
+
+export const assistantsCalls = {};

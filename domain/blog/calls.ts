@@ -1,0 +1,3 @@
+export type BlogReason = never;
+
+export const blogCalls = {};

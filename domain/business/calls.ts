@@ -1,0 +1,3 @@
+export type BusinessReason = never;
+
+export const businessCalls = {};

@@ -1,0 +1,3 @@
+export type CampaignsReason = never;
+
+export const campaignsCalls = {};

@@ -1,0 +1,3 @@
+export type CasesReason = never;
+
+export const casesCalls = {};

@@ -1,0 +1,3 @@
+export type CommentsReason = never;
+
+export const commentsCalls = {};

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { refuseInput } from '../api/problem';
+import { isCountry } from './countries';
+import { LANGUAGES } from './language';
+import { parseCount } from './numbers';
+import { cleanLine, cleanParagraphs } from './text';
+import { isTimeZone } from './time';
+import { parseWebAddress, WEB_ADDRESS_MAX } from './webAddress';
+
+export const line = (min: number, max: number) => z.string().overwrite(cleanLine).min(min).max(max);
+
+export const paragraphs = (min: number, max: number) =>
+  z.string().overwrite(cleanParagraphs).min(min).max(max);
+
+/** A whole number, given as one or as typed text. */
+export const count = (min: number, max: number) =>
+  z
+    .union([z.number(), z.string().max(40)])
+    .transform((value, context) => {
+      if (String(value).trim() === '') return refuseInput(context, 'required');
+      const parsed = typeof value === 'number' ? value : parseCount(value);
+      return parsed !== null && Number.isInteger(parsed)
+        ? parsed
+        : refuseInput(context, 'notWholeNumber');
+    })
+    .pipe(z.number().min(min).max(max));
+
+/** One segment of a Firestore path, so an id can never name another collection. */
+export const documentId = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+
+/** Made by the app for each write, so that a retry or a double tap happens once. */
+export const requestId = z.uuid();
+
+export const day = z.iso.date();
+export const language = z.enum(LANGUAGES);
+export const timeZone = z.string().max(64).refine(isTimeZone);
+export const country = z.string().trim().toUpperCase().min(1).refine(isCountry);
+
+export const webAddress = z
+  .string()
+  .trim()
+  .min(1)
+  .max(WEB_ADDRESS_MAX)
+  .transform((typed, context) => {
+    const parsed = parseWebAddress(typed);
+    return 'url' in parsed ? parsed.url : refuseInput(context, parsed.problem);
+  });

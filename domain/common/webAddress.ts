@@ -1,0 +1,21 @@
+export const WEB_ADDRESS_MAX = 2000;
+
+export type WebAddressProblem = 'addressNotWeb' | 'addressInvalid';
+
+/** An http(s) address as people type it: "mitienda.com/menu" gets its https://. */
+export function parseWebAddress(typed: string): { url: string } | { problem: WebAddressProblem } {
+  const text = typed.trim();
+  const isHostAndPort = /^[^/:]+\.[^/:]+:\d+([/?#]|$)/.test(text);
+  const scheme = isHostAndPort ? undefined : /^([a-z][a-z\d+.-]*):/i.exec(text)?.[1];
+  if (scheme && !/^https?$/i.test(scheme)) return { problem: 'addressNotWeb' };
+  try {
+    const url = new URL(scheme ? text : `https://${text}`);
+    // "banco.com@otro.com" leads to otro.com, so a user name is never let through.
+    const isPlain = !url.username && !url.password && /^[\w-]+(\.[\w-]+)+\.?$/.test(url.hostname);
+    return isPlain && url.href.length <= WEB_ADDRESS_MAX
+      ? { url: url.href }
+      : { problem: 'addressInvalid' };
+  } catch {
+    return { problem: 'addressInvalid' };
+  }
+}

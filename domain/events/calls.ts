@@ -1,0 +1,3 @@
+export type EventsReason = never;
+
+export const eventsCalls = {};

@@ -1,0 +1,3 @@
+export type InboxReason = never;
+
+export const inboxCalls = {};

@@ -1,0 +1,3 @@
+export type MigrationReason = never;
+
+export const migrationCalls = {};

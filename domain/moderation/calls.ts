@@ -1,0 +1,3 @@
+export type ModerationReason = never;
+
+export const moderationCalls = {};

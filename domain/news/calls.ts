@@ -1,0 +1,3 @@
+export type NewsReason = never;
+
+export const newsCalls = {};

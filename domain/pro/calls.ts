@@ -1,0 +1,3 @@
+export type ProReason = never;
+
+export const proCalls = {};

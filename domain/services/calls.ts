@@ -1,0 +1,3 @@
+export type ServicesReason = never;
+
+export const servicesCalls = {};

@@ -1,0 +1,67 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const unshipped = ['@dev/*', '@test/*', '**/dev/**', '**/test/**'];
+// Whole-package imports of these add megabytes to the phone's bundle.
+const barrels = ['date-fns', 'date-fns/locale', '@expo/vector-icons', '@expo-google-fonts/inter'];
+
+const mayNotImport = (files, group) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: barrels,
+        patterns: [
+          { group: [...unshipped, ...group], message: 'Imports run one way: docs/architecture.md' },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'functions/lib', '.local', '.expo'] },
+  expo,
+  {
+    rules: {
+      // TypeScript checks these, many times faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-empty': 'error',
+    },
+  },
+  { files: ['*.js', '**/*.mjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  mayNotImport(
+    ['domain/**', 'content/**'],
+    ['@/*', '@server/*', 'firebase', 'firebase-admin', 'react', 'react-native', 'node:*'],
+  ),
+  mayNotImport(['functions/src/**'], ['@/*']),
+  mayNotImport(['src/**'], ['@server/*', 'firebase/*']),
+  mayNotImport(['src/{components,hooks}/**'], ['@server/*', 'firebase/*', '@/screens/*']),
+  mayNotImport(['src/services/**'], ['@server/*', '@/screens/*', '@/components/*', '@/hooks/*']),
+  {
+    files: ['src/**'],
+    ignores: ['src/constants/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Use a theme colour.',
+        },
+      ],
+    },
+  },
+  { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+]);
