@@ -8,6 +8,7 @@ import { campaignsCalls, type CampaignsReason } from '../campaigns/calls';
 import { casesCalls, type CasesReason } from '../cases/calls';
 import { commentsCalls, type CommentsReason } from '../comments/calls';
 import { eventsCalls, type EventsReason } from '../events/calls';
+import { filesCalls, type FilesReason } from '../files/calls';
 import { inboxCalls, type InboxReason } from '../inbox/calls';
 import { migrationCalls, type MigrationReason } from '../migration/calls';
 import { moderationCalls, type ModerationReason } from '../moderation/calls';
@@ -27,6 +28,7 @@ export const calls = {
   ...casesCalls,
   ...commentsCalls,
   ...eventsCalls,
+  ...filesCalls,
   ...inboxCalls,
   ...migrationCalls,
   ...moderationCalls,
@@ -46,6 +48,7 @@ export type Reason =
   | CasesReason
   | CommentsReason
   | EventsReason
+  | FilesReason
   | InboxReason
   | MigrationReason
   | ModerationReason
