@@ -1,8 +1,15 @@
+import * as z from 'zod';
 import type { Standing } from '../access/table';
-import { line } from '../common/schemas';
+import { refuseInput } from '../api/problem';
+import { country, line, paragraphs } from '../common/schemas';
+import type { Day } from '../common/time';
+import { fileId } from '../files/files';
+import type { NoticeArea } from '../inbox/notice';
 
 export const DISPLAY_NAME_MAX = 40;
 export const displayName = line(2, DISPLAY_NAME_MAX);
+
+export const BIO_MAX = 300;
 
 /** The name left on what stays after an account is deleted. */
 export const ANONYMOUS = 'Anónimo';
@@ -13,6 +20,10 @@ export interface Account extends Standing {
   displayName: string;
   country: string;
   createdAt: number;
+  /** The date of the terms that the person accepted. */
+  termsVersion?: Day;
+  /** Kinds that reach the inbox without a notification on the phone. */
+  mutedNotices?: NoticeArea[];
 }
 
 /** profiles/{uid}: what anyone may see of an author. */
@@ -21,3 +32,18 @@ export interface Profile {
   bio: string;
   avatarId: string | null;
 }
+
+export const signUpForm = z.object({
+  displayName,
+  country,
+  acceptsTerms: z
+    .boolean()
+    .transform((accepts, context) => accepts || refuseInput(context, 'termsNotAccepted')),
+});
+
+export const profileForm = z.object({
+  displayName,
+  country,
+  bio: paragraphs(0, BIO_MAX),
+  avatarId: fileId.nullable(),
+});

@@ -1,3 +1,43 @@
-export type AccountReason = never;
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { language, requestId } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { profileForm, signUpForm } from './account';
+import { email, signInCode } from './signIn';
 
-export const accountCalls = {};
+export type AccountReason =
+  | 'emailInvalid'
+  | 'emailUnverified'
+  | 'mailUnavailable'
+  | 'mailFailed'
+  | 'codeFormat'
+  | 'codeWrong'
+  | 'codeSpent'
+  | 'codeExpired'
+  | 'signInRefused'
+  | 'termsNotAccepted';
+
+// A guest is counted by network address, and in Cuba very many phones share each one.
+const CODES_FOR_ONE_CALLER = { max: 200, per: HOUR };
+const TRIES_FOR_ONE_CALLER = { max: 400, per: HOUR };
+
+export const accountCalls = {
+  requestSignInCode: contract({
+    needs: 'read',
+    input: z.object({ email, language: language.default('es'), requestId }),
+    limit: CODES_FOR_ONE_CALLER,
+  }),
+  redeemSignInCode: contract({
+    needs: 'read',
+    input: z.object({ email, code: signInCode }),
+    output: reply<{ link: string }>(),
+    limit: TRIES_FOR_ONE_CALLER,
+  }),
+  createAccount: contract({ needs: 'read', input: signUpForm }),
+  updateProfile: contract({
+    needs: 'manageOwn',
+    input: profileForm,
+    limit: { max: 30, per: HOUR },
+  }),
+  deleteAccount: contract({ needs: 'read', input: z.object({ confirmed: z.literal(true) }) }),
+};

@@ -1,3 +1,36 @@
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { documentId, language } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { NOTICE_AREAS, type InboxPage } from './notice';
+
 export type InboxReason = never;
 
-export const inboxCalls = {};
+const token = z.string().min(1).max(1024);
+
+export const inboxCalls = {
+  readInbox: contract({
+    needs: 'manageOwn',
+    input: z.object({ after: z.object({ at: z.number(), id: documentId }).nullish() }),
+    output: reply<InboxPage>(),
+  }),
+  countNewNotices: contract({
+    needs: 'manageOwn',
+    input: z.object({}),
+    output: reply<{ count: number }>(),
+  }),
+  markInboxSeen: contract({
+    needs: 'manageOwn',
+    input: z.object({ through: z.number().int().nonnegative() }),
+  }),
+  muteNotices: contract({
+    needs: 'manageOwn',
+    input: z.object({ area: z.enum(NOTICE_AREAS), muted: z.boolean() }),
+  }),
+  registerDevice: contract({
+    needs: 'manageOwn',
+    input: z.object({ token, language }),
+    limit: { max: 60, per: HOUR },
+  }),
+  forgetDevice: contract({ needs: 'manageOwn', input: z.object({ token }) }),
+};

@@ -1,0 +1,191 @@
+import type { LegalPage } from '@domain/account/legal';
+import type { Localized } from '@domain/common/language';
+
+export const privacy: Localized<LegalPage> = {
+  es: {
+    title: 'Política de privacidad',
+    summary:
+      'Tu correo y lo que firmas son privados. No hay anuncios ni analítica, y no vendemos datos. Aquí te contamos qué guardamos, quién lo ve y qué pasa cuando te vas.',
+    sections: [
+      {
+        heading: 'Si lees sin cuenta',
+        paragraphs: [
+          'No te pedimos ningún dato. Para frenar abusos contamos algunas peticiones con una huella de tu dirección de red, y los mensajes a los asistentes con un número al azar de tu instalación. Tus preguntas llegan al servidor para responderlas, pero la conversación se guarda solo en tu teléfono.',
+        ],
+      },
+      {
+        heading: 'Tu cuenta',
+        paragraphs: [
+          'Guardamos tu correo, tu país, la fecha en que entraste, tu plan y los avisos que elegiste. Ningún otro miembro los ve, tampoco los moderadores.',
+          'Son públicos tu nombre visible, tu foto y tu biografía, junto con tus comentarios y publicaciones. Puedes usar un apodo. A las fotos de perfil, portadas y logos les quitamos la ubicación y los demás datos ocultos.',
+          'Del código para entrar guardamos solo una huella, y vale por 10 minutos. Si entras con Google o Apple, nos dan tu correo, un identificador y el nombre y la foto que compartas con ellos, y saben que usas Orillas.',
+        ],
+      },
+      {
+        heading: 'Tus firmas',
+        paragraphs: [
+          'Una firma guarda tu cuenta, el nombre y el país que escribes, la hora y la antigüedad de tu cuenta. En la app solo tú puedes verla: ni quien organiza ni los moderadores.',
+          'Tu nombre aparece solo si lo activas, sin enlace a tu cuenta y sin hora exacta. Puedes ocultarlo cuando quieras, pero no podemos recoger las listas que ya se hayan descargado. Los países con menos de 10 firmas se suman en «Otros».',
+          'Para que un buzón no firme dos veces guardamos una huella de tu correo, hecha con una clave secreta y distinta en cada campaña. Está aparte de las firmas, se queda aunque elimines tu cuenta y se borra 30 días después de terminar la campaña.',
+          'Si organizas con un alias, nada público une la campaña con tu cuenta. El servidor sí sabe que es tuya.',
+        ],
+      },
+      {
+        heading: 'Comunidad',
+        paragraphs: [
+          'Guardamos tus reacciones, borradores, a quién sigues, a quién bloqueas y lo que denuncias. Nada de eso es público. Los moderadores leen las denuncias, y cada decisión suya queda registrada.',
+          'La lista de activistas sale de fuentes públicas y no tiene direcciones, teléfonos ni familiares. Si apareces en ella, puedes pedir desde tu ficha que te retiren.',
+        ],
+      },
+      {
+        heading: 'Casos, solicitudes y asistentes',
+        paragraphs: [
+          'Tus números de caso, tus notas y tus intentos del simulador son solo tuyos. Al consultar un recibo enviamos ese número a USCIS. El número de corte no se lo enviamos a nadie.',
+          'Tus solicitudes de servicios y de expediente, con sus documentos, las ven tú y el equipo que las atiende. Queda registrado cada vez que el equipo abre un documento.',
+          'Los asistentes buscan en nuestras propias guías: tus preguntas no van a ningún proveedor de inteligencia artificial. Tus conversaciones son solo tuyas y puedes borrarlas. Si denuncias una respuesta, el equipo ve lo que envías en esa denuncia.',
+        ],
+      },
+      {
+        heading: 'Pro y negocios',
+        paragraphs: [
+          'La tienda cobra, y nunca vemos tu tarjeta. Guardamos el identificador de la compra, su estado y su vencimiento.',
+          'Lo que pones en tu página de negocio es público. De quien escanea un código QR guardamos la hora y, si se conoce, el país; nunca su dirección de red.',
+        ],
+      },
+      {
+        heading: 'Avisos',
+        paragraphs: [
+          'Los avisos de la campana se guardan en el servidor 180 días. Si activas las notificaciones, guardamos un identificador de tu teléfono para enviarlas. Solo dicen que tienes un aviso: nunca nombran una causa.',
+        ],
+      },
+      {
+        heading: 'En tu teléfono',
+        paragraphs: [
+          'Para que puedas leer sin conexión, la app guarda lo que ya abriste, tus borradores y tus ajustes. Tus firmas y tus avisos nunca se guardan en el teléfono.',
+          'Al cerrar sesión se borra lo que es de tu cuenta. Los archivos que hayas compartido o guardado fuera de la app se quedan. El bloqueo usa la huella, la cara o el código de tu teléfono, que nunca llegan a nosotros.',
+        ],
+      },
+      {
+        heading: 'Quién más interviene',
+        paragraphs: [
+          'Los datos están en Firebase, de Google, y pueden guardarse en Estados Unidos. Google ve tu dirección de red cuando te conectas y puede anotarla en sus registros. El proveedor de correo recibe tu dirección y el código; el de notificaciones, el identificador del teléfono.',
+          'Las imágenes de las noticias salen de nuestro servidor. Si abres un artículo, un video o un enlace oficial, ese sitio sí ve tu visita.',
+        ],
+      },
+      {
+        heading: 'Lo que no podemos proteger',
+        paragraphs: [
+          'Tu proveedor de internet puede saber que usas Orillas. Un correo .cu puede no ser privado. Quien tenga tu teléfono desbloqueado puede ver tu cuenta.',
+          'Quienes administran los servidores tienen acceso técnico a los datos, y una orden legal válida puede obligarlos a entregarlos.',
+        ],
+      },
+      {
+        heading: 'Si eliminas tu cuenta',
+        paragraphs: [
+          'Hazlo desde Perfil, en Privacidad y seguridad. Si ya no tienes la app, escríbenos desde el correo de tu cuenta.',
+          'Se borran tu correo, tu perfil, tus archivos, borradores, seguimientos, casos, solicitudes, conversaciones, avisos, códigos QR y páginas de negocio.',
+          'Tus firmas siguen contando, como «Anónimo» y sin enlace contigo. Tus publicaciones, comentarios y campañas se quedan sin autor; su texto no cambia, aunque hayas escrito tu nombre en él.',
+        ],
+      },
+      {
+        heading: 'Tus derechos',
+        paragraphs: [
+          'Usamos tus datos para darte el servicio que pides y para evitar abusos. Puedes corregir tu perfil en la app, escribirnos para pedir una copia de tus datos u oponerte a su uso, y reclamar ante la autoridad de protección de datos de tu país.',
+        ],
+      },
+    ],
+  },
+  en: {
+    title: 'Privacy policy',
+    summary:
+      'Your email and what you sign are private. There are no ads and no analytics, and we sell no data. This page says what we keep, who sees it and what happens when you leave.',
+    sections: [
+      {
+        heading: 'If you read without an account',
+        paragraphs: [
+          'We ask you for nothing. To curb abuse we count some requests under a hash of your network address, and messages to the assistants under a random number for your install. Your questions reach the server to be answered, but the conversation is kept only on your phone.',
+        ],
+      },
+      {
+        heading: 'Your account',
+        paragraphs: [
+          'We keep your email, your country, the date you joined, your plan and the notices you chose. No other member sees them, moderators included.',
+          'Your display name, photo and bio are public, along with your comments and posts. You may use a nickname. We strip the location and other hidden data from profile photos, covers and logos.',
+          'We keep only a hash of the sign-in code, and it lasts 10 minutes. If you sign in with Google or Apple, they give us your email, an identifier and the name and photo that you share through them, and they know that you use Orillas.',
+        ],
+      },
+      {
+        heading: 'Your signatures',
+        paragraphs: [
+          'A signature holds your account, the name and country that you type, the time and the age of your account. In the app only you can see it: neither the organiser nor the moderators can.',
+          'Your name appears only if you turn it on, with no link to your account and no exact time. You can hide it at any time, but we cannot recall lists that were already downloaded. Countries with fewer than 10 signatures are added up as “Others”.',
+          'So that one mailbox cannot sign twice, we keep a keyed hash of your email, different for each campaign. It is kept apart from the signatures, stays even if you delete your account, and is erased 30 days after the campaign ends.',
+          'If you organise under an alias, nothing public ties the campaign to your account. The server does know that it is yours.',
+        ],
+      },
+      {
+        heading: 'Community',
+        paragraphs: [
+          'We keep your reactions, your drafts, whom you follow, whom you block and what you report. None of it is public. Moderators read reports, and each of their decisions is logged.',
+          'The activist list comes from public sources and has no addresses, phones or relatives. If you are on it, you can ask from your entry to be removed.',
+        ],
+      },
+      {
+        heading: 'Cases, requests and assistants',
+        paragraphs: [
+          'Your case numbers, notes and simulator attempts are yours alone. When you check a receipt we send that number to USCIS. We send a court number to nobody.',
+          'Your service and records requests, with their documents, are seen by you and the staff who handle them. Each time staff open a document, it is logged.',
+          'The assistants search our own guides: your questions go to no artificial intelligence vendor. Your conversations are yours alone and you can delete them. If you report an answer, staff see what you send in that report.',
+        ],
+      },
+      {
+        heading: 'Pro and business',
+        paragraphs: [
+          "The store takes the payment, and we never see your card. We keep the purchase's identifier, state and expiry.",
+          'What you put on your business page is public. Of someone who scans a QR code we keep the time and, if known, the country; never their network address.',
+        ],
+      },
+      {
+        heading: 'Notices',
+        paragraphs: [
+          "The bell's notices are kept on the server for 180 days. If you turn notifications on, we keep an identifier for your phone in order to send them. They say only that you have a notice: they never name a cause.",
+        ],
+      },
+      {
+        heading: 'On your phone',
+        paragraphs: [
+          'So that you can read offline, the app keeps what you have opened, your drafts and your settings. Your signatures and your notices are never saved on the phone.',
+          "Signing out erases what belongs to your account. Files that you shared or saved outside the app stay. The lock uses your phone's fingerprint, face or passcode, which never reach us.",
+        ],
+      },
+      {
+        heading: 'Who else is involved',
+        paragraphs: [
+          "The data is in Google's Firebase and may be stored in the United States. Google sees your network address when you connect and may note it in its logs. The mail provider receives your address and the code; the notification provider, your phone's identifier.",
+          'News pictures come from our own server. If you open an article, a video or an official link, that site does see your visit.',
+        ],
+      },
+      {
+        heading: 'What we cannot protect',
+        paragraphs: [
+          'Your internet provider may learn that you use Orillas. Mail to a .cu address may not be private. Whoever holds your unlocked phone can see your account.',
+          'Those who run the servers have technical access to the data, and a valid legal order can oblige them to hand it over.',
+        ],
+      },
+      {
+        heading: 'If you delete your account',
+        paragraphs: [
+          "Do it from Profile, under Privacy and security. If you no longer have the app, write to us from your account's address.",
+          'Your email, profile, files, drafts, follows, cases, requests, conversations, notices, QR codes and business pages are erased.',
+          'Your signatures still count, as “Anónimo” and with no link to you. Your posts, comments and campaigns stay with no author; their text does not change, even if you wrote your name in it.',
+        ],
+      },
+      {
+        heading: 'Your rights',
+        paragraphs: [
+          "We use your data to give you the service that you ask for and to prevent abuse. You can correct your profile in the app, write to us to ask for a copy of your data or object to its use, and complain to your country's data protection authority.",
+        ],
+      },
+    ],
+  },
+};

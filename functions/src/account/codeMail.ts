@@ -1,0 +1,22 @@
+import { CODE_MINUTES } from '@domain/account/signIn';
+import type { Language, Localized } from '@domain/common/language';
+
+// The code stays out of the subject, which a locked phone shows to whoever holds it.
+const WORDING: Localized<{ subject: string; lead: string; advice: string }> = {
+  es: {
+    subject: 'Tu código para entrar en Orillas',
+    lead: 'Escribe este código en la app para entrar:',
+    advice: `Vale por ${CODE_MINUTES} minutos y sirve una sola vez. No se lo des a nadie: el equipo de Orillas nunca te lo va a pedir. Si no lo pediste tú, ignora este correo.`,
+  },
+  en: {
+    subject: 'Your code to sign in to Orillas',
+    lead: 'Type this code in the app to sign in:',
+    advice: `It lasts ${CODE_MINUTES} minutes and works once. Give it to nobody: the Orillas team will never ask for it. If you did not request it, ignore this message.`,
+  },
+};
+
+/** Plain text, with no picture or link that would tell anyone that it was opened. */
+export function codeMail(code: string, language: Language) {
+  const { subject, lead, advice } = WORDING[language];
+  return { subject, text: `${lead}\n\n${code}\n\n${advice}\n` };
+}
