@@ -1,0 +1,56 @@
+import type { WithId } from '../common/stored';
+import { DAY } from '../common/time';
+import type { ReactionCounts } from './reactions';
+
+export const TOPICS = ['politics', 'society', 'economy', 'culture'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export type Genre = 'report' | 'opinion' | 'analysis';
+
+export const HEADLINE_MAX = 220;
+export const SUMMARY_MAX = 300;
+export const STORY_LIFETIME_DAYS = 30;
+export const STORY_LIFETIME = STORY_LIFETIME_DAYS * DAY;
+
+/** What one entry of an outlet's feed says. */
+export interface NewsItem {
+  id: string;
+  sourceName: string;
+  title: string;
+  summary: string;
+  url: string;
+  /** On the outlet's own host, which only the server ever contacts. */
+  imageUrl: string | null;
+  videoUrl: string | null;
+  topic: Topic;
+  genre: Genre;
+  publishedAt: number;
+}
+
+/** news/{id}: public. */
+export interface StoredStory extends Omit<NewsItem, 'id' | 'imageUrl'> {
+  /** Changes when the outlet swaps the picture, so phones may cache each one for good. */
+  pictureVersion: string | null;
+  reactions: ReactionCounts;
+  commentCount: number;
+  /** See `feedPosition`. */
+  position: string;
+  /** The feed's revision when the story was added or last reworded. */
+  revision: number;
+}
+
+export type Story = WithId<StoredStory>;
+
+/** newsFeed/head: public. Its revision rises with every batch of new or reworded stories. */
+export interface FeedHead {
+  revision: number;
+}
+
+/** Sorts by time and is unique, so paging never skips stories published in the same second. */
+export function feedPosition({ publishedAt, id }: Pick<NewsItem, 'publishedAt' | 'id'>): string {
+  return `${String(publishedAt).padStart(14, '0')}-${id}`;
+}
+
+export function isPastLifetime(story: Pick<NewsItem, 'publishedAt'>, now: number): boolean {
+  return story.publishedAt < now - STORY_LIFETIME;
+}
