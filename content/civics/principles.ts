@@ -1,0 +1,238 @@
+import { section } from './section';
+
+export const PRINCIPLES = section('principles', [
+  {
+    in2025: 1,
+    ask: 'What kind of government does the United States have? | ¿Qué tipo de gobierno tiene Estados Unidos?',
+    right: 'A republic | Una república',
+    wrong: [
+      'A monarchy | Una monarquía',
+      'A one-party state | Un estado de partido único',
+      'A military government | Un gobierno militar',
+    ],
+    why: 'The people elect representatives, who govern under a constitution. | El pueblo elige representantes, que gobiernan bajo una constitución.',
+  },
+  {
+    in2008: 1,
+    in2025: 2,
+    ask: "Which document is the country's supreme law? | ¿Qué documento es la ley suprema del país?",
+    right: 'The Constitution | La Constitución',
+    wrong: [
+      'The Declaration of Independence | La Declaración de Independencia',
+      'The Articles of Confederation | Los Artículos de la Confederación',
+      'The Federalist Papers | Los Ensayos Federalistas',
+    ],
+    why: 'No federal or state law may go against it. | Ninguna ley federal o estatal puede ir contra ella.',
+  },
+  {
+    in2008: 2,
+    in2025: 3,
+    ask: 'Which of these is a job of the Constitution? | ¿Cuál de estas es una función de la Constitución?',
+    right: 'It sets up the government | Establece el gobierno',
+    wrong: [
+      'It sets the yearly budget | Fija el presupuesto anual',
+      'It names the political parties | Nombra los partidos políticos',
+      'It sets an official religion | Fija una religión oficial',
+    ],
+    why: "It also defines the government and protects people's basic rights. | También define el gobierno y protege los derechos básicos de las personas.",
+  },
+  {
+    in2008: 3,
+    ask: 'Which three words open the Constitution and express self-government? | ¿Qué tres palabras abren la Constitución y expresan el autogobierno?',
+    right: 'We the People | Nosotros, el pueblo',
+    wrong: [
+      'We the States | Nosotros, los estados',
+      'Liberty and Justice | Libertad y justicia',
+      'Life and Liberty | Vida y libertad',
+    ],
+    why: "They say that the government's power comes from the people. | Dicen que el poder del gobierno viene del pueblo.",
+  },
+  {
+    in2025: 4,
+    ask: 'What idea do the Constitution\'s opening words, "We the People", express? | ¿Qué idea expresan las primeras palabras de la Constitución, «Nosotros, el pueblo»?',
+    right: 'Self-government | El autogobierno',
+    wrong: [
+      'Loyalty to a king | La lealtad a un rey',
+      'Free trade | El libre comercio',
+      'Rule by judges | El gobierno de los jueces',
+    ],
+    why: 'The government rests on the consent of the governed. | El gobierno se basa en el consentimiento de los gobernados.',
+  },
+  {
+    in2008: 4,
+    ask: 'What is meant by an "amendment"? | ¿Qué se entiende por «enmienda»?',
+    right: 'A change to the Constitution | Un cambio a la Constitución',
+    wrong: [
+      'A ruling by the Supreme Court | Un fallo de la Corte Suprema',
+      'An order from the President | Una orden del presidente',
+      'A treaty with another country | Un tratado con otro país',
+    ],
+    why: 'An amendment changes the Constitution or adds to it. | Una enmienda cambia la Constitución o le añade algo.',
+  },
+  {
+    in2025: 5,
+    ask: 'By what means can the Constitution be changed? | ¿Por qué medio se puede cambiar la Constitución?',
+    right: 'By amendments | Con enmiendas',
+    wrong: [
+      'By executive orders | Con órdenes ejecutivas',
+      'By treaties | Con tratados',
+      'By a national referendum | Con un referendo nacional',
+    ],
+    why: 'Three quarters of the states must ratify each amendment. | Tres cuartas partes de los estados deben ratificar cada enmienda.',
+  },
+  {
+    in2008: 5,
+    ask: 'By what name are the first ten amendments known? | ¿Con qué nombre se conocen las primeras diez enmiendas?',
+    right: 'The Bill of Rights | La Carta de Derechos',
+    wrong: [
+      'The Preamble | El Preámbulo',
+      'The Articles of Confederation | Los Artículos de la Confederación',
+      'The Civil Rights Act | La Ley de Derechos Civiles',
+    ],
+    why: 'They were added in 1791 to protect individual freedoms. | Se añadieron en 1791 para proteger las libertades individuales.',
+  },
+  {
+    in2025: 6,
+    ask: 'What is protected by the Bill of Rights? | ¿Qué ampara la Carta de Derechos?',
+    right: 'The basic rights of Americans | Los derechos básicos de los estadounidenses',
+    wrong: [
+      'The powers of the President | Los poderes del presidente',
+      'The borders of the country | Las fronteras del país',
+      'The budget of the government | El presupuesto del gobierno',
+    ],
+    why: 'These ten amendments protect the people who live in the country. | Esas diez enmiendas protegen a quienes viven en el país.',
+  },
+  {
+    in2008: 6,
+    ask: 'Which of these does the First Amendment guarantee? | ¿Cuál de estos garantiza la Primera Enmienda?',
+    right: 'Freedom of speech | La libertad de expresión',
+    wrong: [
+      'The right to bear arms | El derecho a portar armas',
+      'Trial by jury | El juicio con jurado',
+      'The right to vote | El derecho al voto',
+    ],
+    why: 'It also covers religion, assembly, the press and petitioning the government. | También ampara la religión, la reunión, la prensa y las peticiones al gobierno.',
+  },
+  {
+    in2008: 7,
+    in2025: 7,
+    ask: 'How many amendments have been added to the Constitution? | ¿Cuántas enmiendas se le han hecho a la Constitución?',
+    right: '27',
+    wrong: ['10', '21', '33'],
+    why: 'Ten form the Bill of Rights, and seventeen came later. | Diez forman la Carta de Derechos y diecisiete llegaron después.',
+  },
+  {
+    in2008: 8,
+    in2025: 8,
+    ask: 'What makes the Declaration of Independence important? | ¿Qué hace importante a la Declaración de Independencia?',
+    right: 'It declared America free from Britain | Declaró al país libre de Gran Bretaña',
+    wrong: [
+      'It created the three branches of government | Creó las tres ramas del gobierno',
+      'It ended slavery in the South | Acabó con la esclavitud en el Sur',
+      'It gave women the vote | Dio el voto a las mujeres',
+    ],
+    why: 'With it the thirteen colonies announced their independence in 1776. | Con ella las trece colonias anunciaron su independencia en 1776.',
+  },
+  {
+    in2025: 9,
+    ask: 'In which founding document did the colonies say they were free from Britain? | ¿En qué documento fundacional dijeron las colonias que eran libres de Gran Bretaña?',
+    right: 'The Declaration of Independence | La Declaración de Independencia',
+    wrong: [
+      'The Constitution | La Constitución',
+      'The Mayflower Compact | El Pacto del Mayflower',
+      'The Emancipation Proclamation | La Proclamación de Emancipación',
+    ],
+    why: 'The Continental Congress adopted it in Philadelphia in 1776. | El Congreso Continental la aprobó en Filadelfia en 1776.',
+  },
+  {
+    in2008: 9,
+    ask: 'Which two rights does the Declaration of Independence name? | ¿Qué dos derechos nombra la Declaración de Independencia?',
+    right: 'Life and liberty | La vida y la libertad',
+    wrong: [
+      'Work and housing | El trabajo y la vivienda',
+      'Health and education | La salud y la educación',
+      'Privacy and travel | La privacidad y los viajes',
+    ],
+    why: 'The third is the pursuit of happiness. | El tercero es la búsqueda de la felicidad.',
+  },
+  {
+    in2025: 10,
+    ask: 'Which two ideas come from the Declaration of Independence and the Constitution? | ¿Qué dos ideas vienen de la Declaración de Independencia y de la Constitución?',
+    right: 'Equality and liberty | Igualdad y libertad',
+    wrong: [
+      'Monarchy and nobility | Monarquía y nobleza',
+      'One party and one leader | Un partido y un líder',
+      'A state church and censorship | Iglesia oficial y censura',
+    ],
+    why: 'Natural rights, limited government and self-government also count. | También valen los derechos naturales, el gobierno limitado y el autogobierno.',
+  },
+  {
+    in2025: 11,
+    ask: 'Which founding document speaks of "Life, Liberty, and the pursuit of Happiness"? | ¿Qué documento fundacional habla de «la vida, la libertad y la búsqueda de la felicidad»?',
+    right: 'The Declaration of Independence | La Declaración de Independencia',
+    wrong: [
+      'The Constitution | La Constitución',
+      'The Articles of Confederation | Los Artículos de la Confederación',
+      'The Emancipation Proclamation | La Proclamación de Emancipación',
+    ],
+    why: 'It calls them rights that no one can take away. | Los llama derechos que nadie puede quitar.',
+  },
+  {
+    in2008: 10,
+    ask: 'What does freedom of religion mean for you? | ¿Qué significa para ti la libertad de religión?',
+    right:
+      'You may practice any religion, or none | Puedes practicar cualquier religión, o ninguna',
+    wrong: [
+      'You must belong to some religion | Debes pertenecer a alguna religión',
+      'You may practice only an approved religion | Solo puedes practicar una religión aprobada',
+      'You must register your religion | Debes inscribir tu religión',
+    ],
+    why: 'The government can neither impose a faith nor forbid one. | El gobierno no puede imponer una fe ni prohibirla.',
+  },
+  {
+    in2008: 11,
+    in2025: 12,
+    ask: 'What kind of economy does the United States have? | ¿Qué tipo de economía tiene Estados Unidos?',
+    right: 'A free market economy | Una economía de libre mercado',
+    wrong: [
+      'A centrally planned economy | Una economía planificada',
+      'A socialist economy | Una economía socialista',
+      'A barter economy | Una economía de trueque',
+    ],
+    why: 'It is also called capitalism: most businesses are privately owned. | También se llama capitalismo: casi todos los negocios son privados.',
+  },
+  {
+    in2008: 12,
+    in2025: 13,
+    ask: 'What is meant by the "rule of law"? | ¿Qué se entiende por «estado de derecho»?',
+    right: 'No one is above the law | Nadie está por encima de la ley',
+    wrong: [
+      'Leaders may ignore the law | Los líderes pueden ignorar la ley',
+      'Only citizens obey the law | Solo los ciudadanos obedecen la ley',
+      'Laws can never change | Las leyes nunca pueden cambiar',
+    ],
+    why: 'Everyone must follow the law, including leaders and the government. | Todos deben cumplir la ley, incluidos los líderes y el gobierno.',
+  },
+  {
+    in2025: 14,
+    ask: 'Which of these documents influenced the Constitution? | ¿Cuál de estos documentos influyó en la Constitución?',
+    right: 'The Articles of Confederation | Los Artículos de la Confederación',
+    wrong: [
+      'The Emancipation Proclamation | La Proclamación de Emancipación',
+      'The Gettysburg Address | El Discurso de Gettysburg',
+      'The Monroe Doctrine | La Doctrina Monroe',
+    ],
+    why: 'The Declaration of Independence and the Mayflower Compact also count. | También valen la Declaración de Independencia y el Pacto del Mayflower.',
+  },
+  {
+    in2025: 15,
+    ask: 'Why is the government split into three branches? | ¿Por qué se divide el gobierno en tres ramas?',
+    right: 'So that no part becomes too powerful | Para que ninguna tenga demasiado poder',
+    wrong: [
+      'So that laws pass more quickly | Para aprobar las leyes más rápido',
+      'So that each party can run one of them | Para que cada partido dirija una',
+      'So that each region has its own | Para que cada región tenga la suya',
+    ],
+    why: 'This is the separation of powers, with its checks and balances. | Es la separación de poderes, con sus controles y contrapesos.',
+  },
+]);
