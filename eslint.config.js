@@ -21,7 +21,7 @@ const mayNotImport = (files, group) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'functions/lib', '.local', '.expo'] },
+  { ignores: ['dist', 'functions/lib', 'tmp', '.expo'] },
   expo,
   {
     rules: {
@@ -64,4 +64,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // These two guard how Expo inlines variables, which concerns only the app.
+  {
+    ignores: ['src/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
 ]);

@@ -60,4 +60,5 @@ type Calls = typeof calls;
 export type CallName = keyof Calls;
 export type CallInput<Name extends CallName> = z.input<Calls[Name]['input']>;
 export type ParsedInput<Name extends CallName> = z.output<Calls[Name]['input']>;
-export type CallOutput<Name extends CallName> = Required<Calls[Name]>['output'];
+export type CallOutput<Name extends CallName> = NonNullable<Calls[Name]['output']>[number];
+export type CallNeeds<Name extends CallName> = Calls[Name]['needs'];

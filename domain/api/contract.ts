@@ -7,20 +7,24 @@ export interface RateLimit {
   per: number;
 }
 
-export interface Contract<Input extends z.ZodType = z.ZodType, Output = unknown> {
-  needs: Capability;
+/** Holds nothing: it only carries the type of a callable's reply. */
+type Reply<Output> = Output[];
+
+export interface Contract<Needs = Capability, Input = z.ZodType, Output = unknown> {
+  needs: Needs;
   input: Input;
-  /** Only carries the reply's type: see `reply`. */
-  output?: Output;
+  output?: Reply<Output>;
   /** An exact limit for each caller, across instances. It costs a write a call. */
   limit?: RateLimit;
 }
 
 /** What one callable takes and gives, and who may call it. */
-export function contract<Input extends z.ZodType, Output = void>(terms: Contract<Input, Output>) {
+export function contract<Needs extends Capability, Input extends z.ZodType, Output = void>(
+  terms: Contract<Needs, Input, Output>,
+) {
   return terms;
 }
 
-export function reply<Output>(): Output | undefined {
-  return undefined;
+export function reply<Output>(): Reply<Output> {
+  return [];
 }

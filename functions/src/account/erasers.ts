@@ -1,0 +1,34 @@
+import { eraseActivists } from '../activists/erase';
+import { eraseAssistants } from '../assistants/erase';
+import { eraseBlog } from '../blog/erase';
+import { eraseBusiness } from '../business/erase';
+import { eraseCampaigns } from '../campaigns/erase';
+import { eraseCases } from '../cases/erase';
+import { eraseComments } from '../comments/erase';
+import { eraseEvents } from '../events/erase';
+import { eraseFiles } from '../files/erase';
+import { eraseInbox } from '../inbox/erase';
+import { eraseMigration } from '../migration/erase';
+import { eraseModeration } from '../moderation/erase';
+import { eraseNews } from '../news/erase';
+import { erasePro } from '../pro/erase';
+import { eraseServices } from '../services/erase';
+
+/** Each removes or anonymises what one area holds of a member, and is safe to run again. */
+export const erasers = [
+  eraseActivists,
+  eraseAssistants,
+  eraseBlog,
+  eraseBusiness,
+  eraseCampaigns,
+  eraseCases,
+  eraseComments,
+  eraseEvents,
+  eraseFiles,
+  eraseInbox,
+  eraseMigration,
+  eraseModeration,
+  eraseNews,
+  erasePro,
+  eraseServices,
+];

@@ -1,0 +1,1 @@
+export async function eraseActivists(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function eraseAssistants(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function eraseBlog(_uid: string): Promise<void> {}

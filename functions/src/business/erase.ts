@@ -1,0 +1,1 @@
+export async function eraseBusiness(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function eraseCampaigns(_uid: string): Promise<void> {}

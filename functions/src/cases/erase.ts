@@ -1,0 +1,1 @@
+export async function eraseCases(_uid: string): Promise<void> {}

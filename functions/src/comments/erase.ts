@@ -1,0 +1,1 @@
+export async function eraseComments(_uid: string): Promise<void> {}

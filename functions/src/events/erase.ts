@@ -1,0 +1,1 @@
+export async function eraseEvents(_uid: string): Promise<void> {}

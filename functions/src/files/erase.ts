@@ -1,0 +1,1 @@
+export async function eraseFiles(_uid: string): Promise<void> {}

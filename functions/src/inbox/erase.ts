@@ -1,0 +1,1 @@
+export async function eraseInbox(_uid: string): Promise<void> {}

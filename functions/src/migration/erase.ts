@@ -1,0 +1,1 @@
+export async function eraseMigration(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function eraseModeration(_uid: string): Promise<void> {}

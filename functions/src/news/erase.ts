@@ -1,0 +1,1 @@
+export async function eraseNews(_uid: string): Promise<void> {}

@@ -1,0 +1,53 @@
+import { onCall, type CallableOptions } from 'firebase-functions/https';
+import {
+  calls,
+  type CallName,
+  type CallNeeds,
+  type CallOutput,
+  type ParsedInput,
+} from '@domain/api/calls';
+import type { Contract } from '@domain/api/contract';
+import { parseOrRefuse, Refusal } from '@domain/api/problem';
+import { admit, networkOf, type CallerWho } from './caller';
+import { refuseFlood, spend } from './rateLimit';
+import { toHttpsError } from './refusals';
+import { SECRETS } from './settings';
+
+export const LARGEST_CALL_BYTES = 512 * 1024;
+
+/** Few instances with many calls each, so that a group commit has something to group. */
+export const SURGE = { concurrency: 1000, maxInstances: 4, cpu: 1, memory: '1GiB' } as const;
+
+export type SendChunk = (chunk: unknown) => Promise<unknown>;
+
+type Handler<Name extends CallName> = (
+  input: ParsedInput<Name>,
+  caller: CallerWho<CallNeeds<Name>>,
+  sendChunk: SendChunk,
+) => Promise<CallOutput<Name>>;
+
+/** Gives a handler the access check, parsed input and limits that its contract states. */
+export function callable<Name extends CallName>(
+  name: Name,
+  handler: Handler<Name>,
+  options: CallableOptions = {},
+) {
+  const { needs, input, limit }: Contract = calls[name];
+  return onCall(
+    { secrets: [SECRETS], ...options },
+    async ({ auth, data, rawRequest }, response) => {
+      try {
+        const network = networkOf(rawRequest);
+        refuseFlood(name, auth?.uid, network);
+        if (rawRequest.rawBody.length > LARGEST_CALL_BYTES) throw new Refusal('tooLarge');
+        const caller = await admit(needs, auth?.token ?? null, network);
+        const parsed = parseOrRefuse(input, data ?? {}) as ParsedInput<Name>;
+        if (limit) await spend(name, caller.uid ?? network, limit);
+        const sendChunk: SendChunk = async (chunk) => response?.sendChunk(chunk);
+        return await handler(parsed, caller as CallerWho<CallNeeds<Name>>, sendChunk);
+      } catch (error) {
+        throw error instanceof Refusal ? toHttpsError(error) : error;
+      }
+    },
+  );
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Response } from 'express';
+import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/https';
+import type { Capability } from '@domain/access/table';
+import { Refusal } from '@domain/api/problem';
+import { LARGEST_CALL_BYTES } from './callable';
+import { admit, networkOf, type CallerWho } from './caller';
+import { auth } from './firebase';
+import { refuseFlood } from './rateLimit';
+import { toHttpsError } from './refusals';
+import { SECRETS } from './settings';
+
+interface Terms<Needs> extends HttpsOptions {
+  methods: ('GET' | 'HEAD' | 'POST')[];
+  needs: Needs;
+  largestBody?: number;
+}
+
+async function tokenOf(request: Request) {
+  const bearer = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1];
+  // A store's notification carries a bearer token of its own, which makes it a guest here.
+  return bearer ? auth.verifyIdToken(bearer).catch(() => null) : null;
+}
+
+/** A plain HTTPS function with a callable's checks. A refusal is sent as `{ error: { details } }`. */
+export function endpoint<Needs extends Capability>(
+  { methods, needs, largestBody = LARGEST_CALL_BYTES, ...options }: Terms<Needs>,
+  handler: (request: Request, response: Response, caller: CallerWho<Needs>) => Promise<unknown>,
+) {
+  const floodKey = randomUUID();
+  return onRequest({ secrets: [SECRETS], cors: true, ...options }, async (request, response) => {
+    response.set('X-Content-Type-Options', 'nosniff');
+    if (!methods.some((method) => method === request.method)) {
+      response.set('Allow', methods.join(', ')).sendStatus(405);
+      return;
+    }
+    try {
+      if (request.rawBody?.length > largestBody) throw new Refusal('tooLarge');
+      const token = await tokenOf(request);
+      const network = networkOf(request);
+      refuseFlood(floodKey, token?.uid, network);
+      await handler(request, response, await admit(needs, token, network));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const refusal = toHttpsError(error);
+      response.status(refusal.httpErrorCode.status).json({ error: refusal.toJSON() });
+    }
+  });
+}
+
+/** The id, slug or code that ends a public address. */
+export function lastSegment(request: Request): string {
+  return request.path.split('/').filter(Boolean).at(-1) ?? '';
+}

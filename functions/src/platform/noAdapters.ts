@@ -1,0 +1,3 @@
+import type { ServerAdapters } from './adapters';
+
+export const adapters: ServerAdapters = {};

@@ -1,0 +1,18 @@
+import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import type { Reason } from '@domain/api/calls';
+import type { Refusal } from '@domain/api/problem';
+
+const CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
+  signInRequired: 'unauthenticated',
+  proRequired: 'permission-denied',
+  notAllowed: 'permission-denied',
+  suspended: 'permission-denied',
+  notFound: 'not-found',
+  tooFast: 'resource-exhausted',
+  tooLarge: 'invalid-argument',
+};
+
+export function toHttpsError({ message, reason, params, field }: Refusal): HttpsError {
+  const code = CODES[reason] ?? (field === undefined ? 'failed-precondition' : 'invalid-argument');
+  return new HttpsError(code, message, { reason, params, field });
+}

@@ -1,0 +1,31 @@
+import { createHmac } from 'node:crypto';
+
+/** One JSON secret holds every key, so that a deploy needs none of the optional ones. */
+export const SECRETS = 'ORILLAS_SECRETS';
+
+export function setting(name: `ORILLAS_${string}`): string | undefined {
+  return process.env[name] || undefined;
+}
+
+export function secret(name: string): string | undefined {
+  return (JSON.parse(process.env[SECRETS] || '{}') as Record<string, string>)[name] || undefined;
+}
+
+function required(value: string | undefined, name: string): string {
+  if (!value) throw new Error(`${name} is not set: see docs/deploying.md`);
+  return value;
+}
+
+/** The address at which people reach a public HTTPS function. */
+export function publicUrl(path: string): string {
+  const base = required(setting('ORILLAS_PUBLIC_URL'), 'ORILLAS_PUBLIC_URL');
+  return `${base.replace(/\/$/, '')}/${path}`;
+}
+
+/** A digest that someone with a copy of the database cannot test guesses against. */
+export function keyedHash(...parts: string[]): string {
+  return createHmac('sha256', required(secret('hashKey'), `${SECRETS}.hashKey`))
+    .update(JSON.stringify(parts))
+    .digest('hex')
+    .slice(0, 32);
+}

@@ -1,0 +1,1 @@
+export async function erasePro(_uid: string): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function eraseServices(_uid: string): Promise<void> {}

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import express from 'express';
+import { invoke } from '@dev/invoke';
+import * as deployed from '@server/index';
+import { tokensOf } from './people';
+
+/** Calls a callable by name. Options: `{ address, onChunk }`. */
+export const call = (name, data, person?, options?) =>
+  invoke(deployed[name], data, person, options);
+
+export const runJob = (name) => deployed[name].run({});
+
+/** The reason a call was refused with, or 'accepted'. */
+export function outcome(called) {
+  return called.then(
+    () => 'accepted',
+    (error) => error.details?.reason ?? Promise.reject(error),
+  );
+}
+
+let listening;
+
+async function listen() {
+  const keepRaw = { limit: '32mb', verify: (incoming, _, bytes) => (incoming.rawBody = bytes) };
+  const app = express().use(express.json(keepRaw), express.raw({ ...keepRaw, type: () => true }));
+  for (const [name, handler] of Object.entries(deployed)) app.use(`/${name}`, handler);
+  const server = app.listen(0, '127.0.0.1', 2048).unref();
+  await once(server, 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+/** Fetches `functionName/rest` over HTTP, optionally `as` a person. Redirects are not followed. */
+export async function request(path, { as, headers, ...init } = {}) {
+  listening ??= listen();
+  const signedIn = as && { Authorization: `Bearer ${(await tokensOf(as)).idToken}` };
+  return fetch(`${await listening}/${path}`, {
+    redirect: 'manual',
+    headers: { ...signedIn, ...headers },
+    ...init,
+  });
+}

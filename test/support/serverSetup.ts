@@ -1,0 +1,33 @@
+import { Query } from 'firebase-admin/firestore';
+import { afterEach, beforeAll, expect } from 'vitest';
+import { PROJECT_ID } from '@dev/ports';
+import { joinStack } from '@dev/stack/place';
+import { missingIndex } from './indexes';
+
+joinStack();
+
+const unindexed = new Set();
+const { toProto } = Query.prototype;
+Query.prototype.toProto = function (...args) {
+  const request = toProto.apply(this, args);
+  const missing = missingIndex(request.structuredQuery);
+  // A test's own look at the database needs no index.
+  const limit = Error.stackTraceLimit;
+  Error.stackTraceLimit = 40;
+  if (missing && new Error().stack.includes('/functions/src/')) unindexed.add(missing);
+  Error.stackTraceLimit = limit;
+  return request;
+};
+
+beforeAll(async () => {
+  const { FIRESTORE_EMULATOR_HOST: firestore, FIREBASE_AUTH_EMULATOR_HOST: auth } = process.env;
+  const project = `emulator/v1/projects/${PROJECT_ID}`;
+  await fetch(`http://${firestore}/${project}/databases/(default)/documents`, { method: 'DELETE' });
+  await fetch(`http://${auth}/${project}/accounts`, { method: 'DELETE' });
+});
+
+afterEach(() => {
+  const found = [...unindexed];
+  unindexed.clear();
+  expect(found).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import './testPorts';
+import { once } from 'node:events';
+import express from 'express';
+import { LOOPBACK, ports } from '@dev/stack/place';
+import { quitRequested, startStack } from '@dev/stack/stack';
+import { run, runScript } from '../../scripts/commands';
+import { installBrowser } from './browser';
+
+const WEB_BUILD = 'tmp/web';
+
+// Exiting, rather than dying of the signal, stops the emulators too.
+void quitRequested().then(() => process.exit(130));
+
+export async function withEmulators(work, withFunctions = false) {
+  const stack = await startStack({ withFunctions });
+  try {
+    return await work();
+  } finally {
+    await stack.stop();
+  }
+}
+
+export const buildWeb = () =>
+  run('expo', ['export', '--platform=web', '--no-minify', `--output-dir=${WEB_BUILD}`], {
+    ORILLAS_APP_ADAPTERS: 'dev/app/adapters.ts',
+  });
+
+/** The whole product, seeded: all three emulators and the web build. */
+export async function withApp(work) {
+  await Promise.all([installBrowser(), buildWeb()]);
+  return withEmulators(async () => {
+    await runScript('dev/runJobs.ts');
+    await runScript('dev/runSeed.ts');
+    const server = express()
+      .use(express.static(WEB_BUILD), (_, response) =>
+        response.sendFile('index.html', { root: WEB_BUILD }),
+      )
+      .listen(ports.web, LOOPBACK);
+    await once(server, 'listening');
+    try {
+      return await work(`http://${LOOPBACK}:${ports.web}`);
+    } finally {
+      server.close().closeAllConnections();
+    }
+  }, true);
+}
