@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import {
+  FieldValue,
+  type DocumentReference,
+  type PartialWithFieldValue,
+  type SetOptions,
+} from 'firebase-admin/firestore';
+import type { Notice } from '@domain/inbox/notice';
+import { audienceOf, inboxes, notices } from './store';
+
+/** A Transaction or a WriteBatch. Each function below adds one write to it and reads nothing. */
+interface Writer {
+  set<T>(ref: DocumentReference<T>, data: PartialWithFieldValue<T>, options: SetOptions): unknown;
+}
+
+/** Tells one person. The same key again gives no second notice. */
+export function notify(writer: Writer, uid: string, key: string, notice: Notice): void {
+  announce(writer, audienceOf(uid), key, notice);
+}
+
+/** Tells all who had subscribed by `notice.at`. Each inbox finds it when it is read. */
+export function announce(writer: Writer, topic: string, key: string, notice: Notice): void {
+  const id = createHash('sha256').update(`${topic}\n${key}`).digest('hex').slice(0, 32);
+  const stored = { audience: topic, notice, at: notice.at, awaitsPush: true };
+  writer.set(notices.doc(id), stored, { mergeFields: Object.keys(stored) });
+}
+
+export function subscribe(writer: Writer, uid: string, topic: string, now: number): void {
+  writer.set(
+    inboxes.doc(uid),
+    { since: { [topic]: now }, topics: FieldValue.arrayUnion(topic) },
+    { merge: true },
+  );
+}
+
+export function unsubscribe(writer: Writer, uid: string, topic: string): void {
+  writer.set(
+    inboxes.doc(uid),
+    { since: { [topic]: FieldValue.delete() }, topics: FieldValue.arrayRemove(topic) },
+    { merge: true },
+  );
+}
