@@ -1,3 +1,25 @@
-export type BlogReason = never;
+import * as z from 'zod';
+import { contract } from '../api/contract';
+import { documentId } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { BREACHES } from '../moderation/reports';
+import { postContent } from './post';
 
-export const blogCalls = {};
+export type BlogReason =
+  'postRemoved' | 'postAlreadyPublished' | 'tooManyDrafts' | 'tooManyFollows';
+
+const post = z.object({ postId: documentId });
+const postInput = post.extend(postContent.shape);
+
+export const blogCalls = {
+  savePostDraft: contract({ needs: 'manageOwn', input: postInput, limit: { max: 120, per: HOUR } }),
+  /** Publishes a post, or the changes to one that is already public. */
+  publishPost: contract({ needs: 'participate', input: postInput, limit: { max: 20, per: HOUR } }),
+  deletePost: contract({ needs: 'manageOwn', input: post }),
+  removePost: contract({ needs: 'moderate', input: post.extend({ reason: z.enum(BREACHES) }) }),
+  setFollowing: contract({
+    needs: 'manageOwn',
+    input: z.object({ authorId: documentId, isFollowing: z.boolean() }),
+    limit: { max: 120, per: HOUR },
+  }),
+};

@@ -1,3 +1,26 @@
-export type CommentsReason = never;
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { documentId, requestId } from '../common/schemas';
+import type { WithId } from '../common/stored';
+import { MINUTE } from '../common/time';
+import { BREACHES } from '../moderation/reports';
+import { commentBody, commentTarget, type Comment } from './comment';
 
-export const commentsCalls = {};
+export type CommentsReason = 'commentsClosed' | 'commentRepeated';
+
+export const commentsCalls = {
+  addComment: contract({
+    needs: 'participate',
+    input: commentTarget.extend({ commentId: requestId, body: commentBody }),
+    output: reply<WithId<Comment>>(),
+    limit: { max: 10, per: 5 * MINUTE },
+  }),
+  deleteComment: contract({ needs: 'manageOwn', input: z.object({ commentId: documentId }) }),
+  flagComment: contract({
+    needs: 'moderate',
+    input: z.discriminatedUnion('decision', [
+      z.object({ commentId: documentId, decision: z.literal('restore') }),
+      z.object({ commentId: documentId, decision: z.literal('remove'), reason: z.enum(BREACHES) }),
+    ]),
+  }),
+};

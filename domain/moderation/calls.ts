@@ -1,3 +1,46 @@
-export type ModerationReason = never;
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { documentId } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { SUSPENSION_DAYS } from './members';
+import { BREACHES, reportInput, reportTarget } from './reports';
+import type { SpamReason } from './spam';
 
-export const moderationCalls = {};
+export type ModerationReason =
+  | SpamReason
+  | 'profanity'
+  | 'noteRequired'
+  | 'reportsOwnContent'
+  | 'reportsSettled'
+  | 'judgesOwnContent'
+  | 'notOnYourself'
+  | 'tooManyBlocked'
+  | 'staffNotSuspended';
+
+export const moderationCalls = {
+  reportContent: contract({
+    needs: 'participate',
+    input: reportInput,
+    output: reply<{ isRepeat: boolean }>(),
+    limit: { max: 20, per: HOUR },
+  }),
+  dismissReports: contract({
+    needs: 'moderate',
+    // A reported comment may be hidden, so flagComment decides on it.
+    input: reportTarget.refine(({ kind }) => kind !== 'comment', { path: ['kind'] }),
+  }),
+  setBlocked: contract({
+    needs: 'manageOwn',
+    input: z.object({ userId: documentId, isBlocked: z.boolean() }),
+    limit: { max: 100, per: HOUR },
+  }),
+  suspendUser: contract({
+    needs: 'moderate',
+    input: z.object({
+      userId: documentId,
+      days: z.literal(SUSPENSION_DAYS),
+      reason: z.enum(BREACHES),
+    }),
+  }),
+  liftSuspension: contract({ needs: 'moderate', input: z.object({ userId: documentId }) }),
+};

@@ -1,0 +1,117 @@
+import { findProfanity } from '@server/moderation/profanity';
+import { screenText } from '@server/moderation/screenText';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+describe('profanity', () => {
+  it.each([
+    ['Eres un comemierda.', 'comemierda'],
+    ['¡Qué pinga!', 'pinga'],
+    ['Ese tipo es un SINGAO', 'SINGAO'],
+    ['partida de resingados', 'resingados'],
+    ['el coño de tu madre', 'coño'],
+    ['hijoeputa', 'hijoeputa'],
+    ['hijo de la gran puta', 'puta'],
+    ['me  cago en todo', 'me cago en'],
+    ['Maricón', 'Maricon'],
+    ['tremendo hdp', 'hdp'],
+    ['what the fuck', 'fuck'],
+    ['m1erd4', 'm1erd4'],
+    ['p1ng@', 'p1ng@'],
+    ['$ingao', '$ingao'],
+    ['zingao', 'zingao'],
+    ['marikón', 'marikon'],
+    ['mieeeerrrdaaa', 'mieeeerrrdaaa'],
+    ['qué p i n g a es esto', 'p i n g a'],
+    ['eres fea y p u t a y lo sabes', 'y p u t a y'],
+    ['p.u.t.a', 'p.u.t.a'],
+    ['m-i-e-r-d-a', 'm-i-e-r-d-a'],
+    ['sin-gao', 'sin-gao'],
+    ['p*nga', 'p*nga'],
+    ['m**rda', 'm**rda'],
+    ['p!nga', 'p!nga'],
+    ['_mierda_', 'mierda'],
+    ['pin\u200bga', 'pinga'],
+    ['pin\u200dga', 'pinga'],
+    ['рutа', 'рutа'],
+    ['ｐｕｔａ', 'puta'],
+    ['pùtä', 'puta'],
+  ])('finds it in %j', (text, word) => {
+    expect(findProfanity(text)).toBe(word);
+  });
+
+  it('finds a word whatever its case, stretching and neighbours', () => {
+    const typedLetter = fc.record({ times: fc.integer({ min: 1, max: 4 }), isUpper: fc.boolean() });
+    fc.assert(
+      fc.property(
+        fc.constantFrom('pinga', 'singao', 'comemierda', 'coño', 'maricón'),
+        fc.array(typedLetter, { minLength: 10, maxLength: 10 }),
+        fc.constantFrom('', '!', '!!!', '...', ',', '😡', ')'),
+        (word, typing, ending) => {
+          const letters = [...word].map((letter, index) =>
+            (typing[index]?.isUpper ? letter.toUpperCase() : letter).repeat(
+              typing[index]?.times ?? 1,
+            ),
+          );
+          expect(findProfanity(`Oye, ${letters.join('')}${ending} ya`)).not.toBeNull();
+        },
+      ),
+      { seed: 5 },
+    );
+  });
+});
+
+describe('the whole check', () => {
+  it.each([
+    'El diputado leyó el artículo en su computadora este año.',
+    'La disputa dañó su reputación; lo imputan por el vehículo.',
+    'Cálculo ridículo: un espectáculo de película.',
+    'Un cono de helado en el Cono Sur. Economía icónica.',
+    'Voló de Singapur a Níger y vio un pingüino.',
+    'Sofía Vergara, Maricarmen y Kike tocan el fagot.',
+    'Frijoles negros, pan artesanal, bollos y batido de papaya.',
+    'Me compré una HP y un cojín. ¿Dónde cojo la guagua?',
+    'Putin habló en Putumayo. Una obra de envergadura.',
+    'Feliz ano nuevo, llevo 20 anos fuera',
+    'EE.UU. y la O.N.U. revisan el I-220A y el N-400.',
+    'Abajo la dictadura. Son unos asesinos, ladrones y corruptos.',
+    'ESBIRROS, CHIVATOS Y CIBERCLARIAS: ESTE GOBIERNO ES UNA BASURA',
+    'Gusanos mercenarios, el bloqueo es un crimen.',
+    '¡Libertad, libertad, libertad! Libertaaaaaaad!!!!!!',
+    'Patria y vida, patria y vida, patria y vida',
+    'jajajajajajajaja 🇨🇺🇨🇺🇨🇺🇨🇺🇨🇺',
+    'Gano 4000 pesos y el cartón de huevos se vende a 3000.',
+    'Llama a USCIS al 800-375-5283 o mira https://www.uscis.gov/es',
+    'Si alguien sabe de mi tío, escríbanme al +53 5 555 0100',
+    'The class assessment passed in Scunthorpe; I put a shiitake in it.',
+  ])('passes %j', async (body) => {
+    await expect(screenText({ body })).resolves.toBeUndefined();
+  });
+
+  it.each([
+    ['mira a.example.org y b.example.org y https://example.org/c', 'spamLinks'],
+    ['entra en bit.ly/abc', 'spamHiddenLink'],
+    ['VENDO dólares al mejor precio, 55550100', 'spamAdvert'],
+    ['Gana dinero desde casa.\nEscríbeme al privado', 'spamAdvert'],
+    ['Recargas a Cuba baratas en example.org', 'spamAdvert'],
+    ['Parole garantizado, llama al (305) 555-0100', 'spamAdvert'],
+    ['compra '.repeat(12), 'spamRepetition'],
+    ['a'.repeat(40), 'spamRepetition'],
+  ])('refuses %j as %s', async (body, reason) => {
+    await expect(screenText({ body })).rejects.toMatchObject({ reason, field: 'body' });
+  });
+
+  it('names the field and the word', async () => {
+    await expect(screenText({ title: 'Mi barrio', body: 'Una mierda' })).rejects.toMatchObject({
+      reason: 'profanity',
+      field: 'body',
+      params: { word: 'mierda' },
+    });
+  });
+
+  it('does not read far-apart sentences of a long post as an advert', async () => {
+    const middle = Array.from({ length: 80 }, (_, index) => `recuerdo${index}`).join(' ');
+    const body = `En mi pueblo se vende de todo. ${middle}. Escríbanme qué opinan.`;
+    await expect(screenText({ body })).resolves.toBeUndefined();
+  });
+});
