@@ -1,0 +1,50 @@
+import { DAY } from '../common/time';
+import type { Plan } from './purchase';
+
+export const LAPSE_WARNING = 3 * DAY;
+
+export function grantsPro(plan: Plan, now: number): boolean {
+  return (plan.state === 'active' || plan.state === 'grace') && (plan.accessUntil ?? 0) > now;
+}
+
+export interface Entitlement {
+  proUntil: number | null;
+  plan: Plan | null;
+}
+
+/** What all of a person's purchases come to. The latest end wins: periods are never added up. */
+export function entitlementOf(
+  purchases: readonly Plan[],
+  formerProUntil: number | null,
+  now: number,
+): Entitlement {
+  // A store can end a purchase and leave its expiry date in the future.
+  const endOf = (plan: Plan) =>
+    Math.min(plan.accessUntil ?? 0, grantsPro(plan, now) ? Infinity : now);
+  const [latest] = purchases
+    .filter((purchase) => purchase.accessUntil !== null)
+    .sort((a, b) => endOf(b) - endOf(a));
+  if (!latest) {
+    // Whoever loses a purchase to a restore is a lapsed Pro, and can still take their page down.
+    return { proUntil: formerProUntil === null ? null : Math.min(formerProUntil, now), plan: null };
+  }
+  const { store, state, autoRenews, isSandbox } = latest;
+  const proUntil = endOf(latest);
+  return { proUntil, plan: { store, state, accessUntil: proUntil, autoRenews, isSandbox } };
+}
+
+/** Whether Pro will end within days unless the person does something. */
+export function isAboutToLapse(plan: Plan, now: number): boolean {
+  const willRenew = plan.autoRenews && plan.state === 'active';
+  return grantsPro(plan, now) && !willRenew && !grantsPro(plan, now + LAPSE_WARNING);
+}
+
+export type PlanStatus = 'renews' | 'ends' | 'paymentDue' | 'onHold' | 'refunded' | 'ended';
+
+export function planStatus(plan: Plan, now: number): PlanStatus {
+  if (grantsPro(plan, now)) {
+    if (plan.state === 'grace') return 'paymentDue';
+    return plan.autoRenews ? 'renews' : 'ends';
+  }
+  return plan.state === 'onHold' || plan.state === 'refunded' ? plan.state : 'ended';
+}
