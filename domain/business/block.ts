@@ -1,0 +1,8 @@
+export const BLOCK_REASONS = ['scam', 'impersonation', 'illegal', 'abuse'] as const;
+export type BlockReason = (typeof BLOCK_REASONS)[number];
+
+/** Staff disabled a page or a code, and only staff can enable it again. */
+export interface Block {
+  reason: BlockReason;
+  at: number;
+}
