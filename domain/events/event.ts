@@ -31,7 +31,12 @@ export interface CommunityEvent extends EventDetails {
 export const EVENT_PERIODS = ['upcoming', 'recent'] as const;
 export type EventPeriod = (typeof EVENT_PERIODS)[number];
 
-/** The days an event may be set on. The list reaches as far back, and a mistyped year falls outside. */
+/** The days an event may be set on, which a mistyped year falls outside. */
 export function eventDayLimits(today: Day): { min: Day; max: Day } {
   return { min: shiftDay(today, -365), max: shiftDay(today, 2 * 365) };
+}
+
+export function isEventDay(eventDay: Day, today: Day): boolean {
+  const { min, max } = eventDayLimits(today);
+  return eventDay >= min && eventDay <= max;
 }

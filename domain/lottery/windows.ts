@@ -1,5 +1,5 @@
 import { shiftDay, type Day } from '../common/time';
-import { isComplete, type LotterySummary } from './draws';
+import { isComplete, type LotteryDay, type LotterySummary } from './draws';
 import { lastDrawHeld } from './schedule';
 
 /** Wider searches can take the source over a minute. */
@@ -31,4 +31,13 @@ export function nextWindow(results: Results, now: number): DayWindow | null {
   const oldest = shiftDay(day, -BACKFILL_DAYS);
   if (firstDay <= oldest) return null;
   return { from: later(oldest, shiftDay(firstDay, -WINDOW_DAYS)), to: shiftDay(firstDay, -1) };
+}
+
+/** The summary once a search of `window` has found this day's results. */
+export function withSearched(results: Results, window: DayWindow, found: LotteryDay): Results {
+  if (!results) return { firstDay: window.from, latest: found };
+  return {
+    firstDay: earlier(results.firstDay, window.from),
+    latest: found.day >= results.latest.day ? found : results.latest,
+  };
 }

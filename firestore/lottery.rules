@@ -1,0 +1,7 @@
+match /lottery/summary {
+  allow get: if true;
+}
+
+match /lotteryDays/{day} {
+  allow get: if true;
+}

@@ -1,0 +1,3 @@
+match /rates/board {
+  allow get: if true;
+}
