@@ -15,6 +15,7 @@ export type ModerationReason =
   | 'judgesOwnContent'
   | 'notOnYourself'
   | 'tooManyBlocked'
+  | 'alreadySuspended'
   | 'staffNotSuspended';
 
 export const moderationCalls = {

@@ -1,1 +1,41 @@
-export async function eraseModeration(_uid: string): Promise<void> {}
+import { FieldValue } from 'firebase-admin/firestore';
+import { db } from '../platform/firebase';
+import { pagesOf, rewriteAll } from '../platform/paging';
+import { moderationLog } from './log';
+import { blockLists, reportGroups, reports, suspensions } from './store';
+
+const REPORTS_A_COMMIT = 50;
+
+/** Their open reports still count, but their notes go. */
+async function eraseReports(uid: string): Promise<void> {
+  for await (const page of pagesOf(reports.where('reporterId', '==', uid), REPORTS_A_COMMIT)) {
+    const theirs = new Set(page.map(({ id }) => id));
+    await db.runTransaction(async (transaction) => {
+      const groups = await transaction.getAll(
+        ...page.map((report) => reportGroups.doc(report.data().groupId)),
+      );
+      for (const group of groups) {
+        const notes = group.data()?.notes.filter(({ id }) => !theirs.has(id));
+        if (notes) transaction.update(group.ref, { notes });
+      }
+      page.forEach(({ ref }) => transaction.delete(ref));
+    });
+  }
+}
+
+export async function eraseModeration(uid: string): Promise<void> {
+  await eraseReports(uid);
+  await rewriteAll(reportGroups.where('authorId', '==', uid), (batch, { ref }) =>
+    batch.update(ref, { authorId: null }),
+  );
+  await rewriteAll(blockLists.where('userIds', 'array-contains', uid), (batch, { ref }) =>
+    batch.update(ref, { userIds: FieldValue.arrayRemove(uid) }),
+  );
+  await rewriteAll(moderationLog.where('staffId', '==', uid), (batch, { ref }) =>
+    batch.update(ref, { staffId: null }),
+  );
+  await rewriteAll(moderationLog.where('targetId', '==', uid), (batch, { ref }) =>
+    batch.update(ref, { targetId: '', memberId: null }),
+  );
+  await db.batch().delete(blockLists.doc(uid)).delete(suspensions.doc(uid)).commit();
+}

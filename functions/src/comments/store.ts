@@ -1,0 +1,18 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { countChange, type Comment, type CommentStatus } from '@domain/comments/comment';
+import { thingAt } from '../moderation/publicThings';
+import { collection } from '../platform/firebase';
+
+export const comments = collection<Comment>('comments');
+
+/** Keeps the target's count true as a comment changes status. It reads, so call it before writing. */
+export async function recount(
+  transaction: Transaction,
+  comment: Comment,
+  status: CommentStatus,
+): Promise<void> {
+  const change = countChange(comment.status, status);
+  if (change === 0) return;
+  const target = await transaction.get(thingAt(comment.targetType, comment.targetId));
+  if (target.exists) transaction.update(target.ref, { commentCount: FieldValue.increment(change) });
+}

@@ -1,0 +1,79 @@
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import type { ParsedInput } from '@domain/api/calls';
+import { Refusal } from '@domain/api/problem';
+import { repeatsItself, type Comment, type CommentTarget } from '@domain/comments/comment';
+import type { WithId } from '@domain/common/stored';
+import { hasBlocked } from '../moderation/blocks';
+import { refuseUnlessPublic, thingAt } from '../moderation/publicThings';
+import { settleReports } from '../moderation/reports';
+import { screenText } from '../moderation/screenText';
+import type { Member } from '../platform/caller';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { rewriteAll } from '../platform/paging';
+import { comments, recount } from './store';
+
+const EARLIER_COMPARED = 5;
+
+export async function add(
+  { commentId, targetType, targetId, body }: ParsedInput<'addComment'>,
+  { uid, now }: Member,
+): Promise<WithId<Comment>> {
+  await screenText({ body });
+  const [target, latest] = await Promise.all([
+    thingAt(targetType, targetId).get(),
+    comments.where('userId', '==', uid).orderBy('createdAt', 'desc').limit(EARLIER_COMPARED).get(),
+  ]);
+  refuseUnlessPublic(targetType, target);
+  const hostId: string | null = targetType === 'post' ? target.get('authorId') : null;
+  if (hostId && (await hasBlocked(hostId, uid))) throw new Refusal('commentsClosed');
+
+  const comment: Comment = {
+    targetType,
+    targetId,
+    userId: uid,
+    body,
+    status: 'visible',
+    createdAt: now,
+  };
+  const earlier = latest.docs.filter(({ id }) => id !== commentId).map((other) => other.data());
+  if (repeatsItself(comment, earlier)) throw new Refusal('commentRepeated', undefined, 'body');
+
+  const ref = comments.doc(commentId);
+  try {
+    // A batch takes no read lock, so a crowd on one story doesn't queue behind its count.
+    await db
+      .batch()
+      .create(ref, comment)
+      .update(target.ref, { commentCount: FieldValue.increment(1) })
+      .commit();
+    return { ...comment, id: commentId };
+  } catch (error) {
+    if ((error as { code?: unknown }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    const stored = dataOrRefuse(await ref.get());
+    if (stored.userId !== uid) throw new Refusal('notAllowed');
+    return { ...stored, id: commentId };
+  }
+}
+
+export function deleteOwn(
+  { commentId }: ParsedInput<'deleteComment'>,
+  { uid }: Member,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const comment = (await transaction.get(comments.doc(commentId))).data();
+    if (!comment) return;
+    if (comment.userId !== uid) throw new Refusal('notAllowed');
+    await recount(transaction, comment, 'removed');
+    transaction.delete(comments.doc(commentId));
+    settleReports(transaction, { kind: 'comment', targetId: commentId });
+  });
+}
+
+/** For a target that is itself deleted. */
+export function deleteCommentsOn({ targetType, targetId }: CommentTarget): Promise<void> {
+  const all = comments.where('targetType', '==', targetType).where('targetId', '==', targetId);
+  return rewriteAll(all, (batch, { id, ref }) => {
+    batch.delete(ref);
+    settleReports(batch, { kind: 'comment', targetId: id });
+  });
+}

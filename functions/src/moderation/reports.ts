@@ -1,0 +1,106 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { Refusal } from '@domain/api/problem';
+import {
+  emptyGroup,
+  hidesTarget,
+  reportGroupId,
+  withReport,
+  type ReportGroup,
+  type ReportReason,
+  type ReportSubject,
+  type ReportTarget,
+} from '@domain/moderation/reports';
+import { comments, recount } from '../comments/store';
+import type { Member } from '../platform/caller';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { keyedHash } from '../platform/settings';
+import { logDecision } from './log';
+import { refuseUnlessPublic, thingAt } from './publicThings';
+import { reportGroups, reports } from './store';
+
+interface NewReport extends ReportTarget {
+  reason: ReportReason;
+  note: string;
+  /** A guest is known only by the id of their request. */
+  reporter: { uid: string } | { requestId: string };
+  now: number;
+}
+
+async function subjectOf(
+  transaction: Transaction,
+  { kind, targetId }: ReportTarget,
+): Promise<ReportSubject> {
+  if (kind === 'answer') return { title: targetId, authorId: null };
+  const thing = await transaction.get(thingAt(kind, targetId));
+  refuseUnlessPublic(kind, thing);
+  switch (kind) {
+    case 'comment':
+      return { title: thing.get('body'), authorId: thing.get('userId') };
+    case 'post':
+      return { title: thing.get('title'), authorId: thing.get('authorId') };
+    case 'campaign':
+      return { title: thing.get('title'), authorId: thing.get('ownerId') ?? null };
+    case 'activist':
+      return { title: thing.get('name'), authorId: null };
+  }
+}
+
+async function hideComment(transaction: Transaction, commentId: string): Promise<void> {
+  const snapshot = await transaction.get(comments.doc(commentId));
+  await recount(transaction, dataOrRefuse(snapshot), 'flagged');
+  transaction.update(snapshot.ref, { status: 'flagged' });
+}
+
+/** Adds one person's report to the queue. Their second one on the same thing changes nothing. */
+export function fileReport({ kind, targetId, reason, note, reporter, now }: NewReport) {
+  const target = { kind, targetId };
+  const groupId = reportGroupId(target);
+  const reporterId = 'uid' in reporter ? reporter.uid : null;
+  const report = reports.doc(
+    keyedHash('report', groupId, 'uid' in reporter ? reporter.uid : reporter.requestId),
+  );
+
+  return db.runTransaction(async (transaction) => {
+    if ((await transaction.get(report)).exists) return { isRepeat: true };
+    const open = await transaction.get(reportGroups.doc(groupId));
+    const subject = await subjectOf(transaction, target);
+    if (reporterId && reporterId === subject.authorId) throw new Refusal('reportsOwnContent');
+
+    const earlier = open.data() ?? emptyGroup(target, subject, now);
+    const group = withReport({ ...earlier, ...subject }, { id: report.id, reason, text: note });
+    if (hidesTarget(group)) await hideComment(transaction, targetId);
+    transaction.create(report, { groupId, reporterId });
+    transaction.set(open.ref, group);
+    return { isRepeat: false };
+  });
+}
+
+/** Takes a thing's reports out of the queue, in the commit that deals with it. */
+export function settleReports(
+  writer: { delete(reference: DocumentReference<ReportGroup>): unknown },
+  target: ReportTarget,
+): void {
+  writer.delete(reportGroups.doc(reportGroupId(target)));
+}
+
+/** The open reports that this moderator may decide on. Of two at once, the second is told. */
+export async function reportsToJudge(
+  transaction: Transaction,
+  target: ReportTarget,
+  staff: Member,
+): Promise<ReportGroup> {
+  const group = (await transaction.get(reportGroups.doc(reportGroupId(target)))).data();
+  if (!group) throw new Refusal('reportsSettled');
+  if (group.authorId === staff.uid) throw new Refusal('judgesOwnContent');
+  return group;
+}
+
+export function dismiss(target: ReportTarget, staff: Member): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const { kind, targetId, title } = await reportsToJudge(transaction, target, staff);
+    settleReports(transaction, target);
+    // The log is kept for good, and an activist may later ask to leave no trace.
+    const subject = kind === 'activist' ? '' : title;
+    logDecision(transaction, staff, { area: 'moderation', action: 'dismissed', targetId, subject });
+  });
+}

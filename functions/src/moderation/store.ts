@@ -1,0 +1,14 @@
+import type { BlockList, Suspension } from '@domain/moderation/members';
+import type { ReportGroup } from '@domain/moderation/reports';
+import { collection } from '../platform/firebase';
+
+/** That someone reported something. It outlives the decision, so that nobody is counted twice. */
+interface Report {
+  groupId: string;
+  reporterId: string | null;
+}
+
+export const reports = collection<Report>('reports');
+export const reportGroups = collection<ReportGroup>('reportGroups');
+export const blockLists = collection<BlockList>('blockLists');
+export const suspensions = collection<Suspension>('suspensions');
