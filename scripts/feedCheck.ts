@@ -22,8 +22,9 @@ Usage: npm run feed:check -- FILE [--json] [--address URL]
 
 const REFUSALS: Record<FeedFault, string> = {
   webPage: 'This is an HTML page, not a feed. Look in it for a link of type application/rss+xml.',
+  empty: 'The file is empty.',
   notAFeed: 'This is not an RSS, Atom or RDF feed.',
-  malformed: 'The feed is empty, cut short or not well-formed XML. Download it again.',
+  malformed: 'The feed is cut short or not well-formed XML. Download it again.',
   wrongEncoding:
     'The feed is not in the encoding that it declares (UTF-8 if none). Correct encoding="…" in its first line.',
   tooLarge: `The file is over the limit of ${FEED_MAX_MEGABYTES} MB.`,

@@ -1,3 +1,41 @@
-export type NewsReason = never;
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { documentId, line } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { REACTION_KINDS, type ReactionCounts } from './reactions';
+import { outletInput } from './sources';
+import type { Story } from './story';
 
-export const newsCalls = {};
+export type NewsReason =
+  | 'channelIdNeeded'
+  | 'sourceExists'
+  | 'tooManySources'
+  | 'sourceIsWebPage'
+  | 'sourceUnreadable'
+  | 'sourceSilent';
+
+export const SEARCH_MAX = 120;
+export const SEARCH_RESULTS = 30;
+
+export const newsCalls = {
+  /** Sets the caller's reaction rather than toggling it, so a retry changes nothing. */
+  reactToStory: contract({
+    needs: 'participate',
+    input: z.object({ newsId: documentId, kind: z.enum(REACTION_KINDS).nullable() }),
+    output: reply<ReactionCounts>(),
+  }),
+  searchNews: contract({
+    needs: 'read',
+    input: z.object({ search: line(1, SEARCH_MAX) }),
+    output: reply<Story[]>(),
+  }),
+  addNewsSource: contract({
+    needs: 'moderate',
+    input: outletInput,
+    limit: { max: 30, per: HOUR },
+  }),
+  switchNewsSource: contract({
+    needs: 'moderate',
+    input: z.object({ sourceId: documentId, enabled: z.boolean() }),
+  }),
+};

@@ -46,6 +46,23 @@ export interface FeedHead {
   revision: number;
 }
 
+/** In pixels: twice the points of a card's thumbnail, and of a phone's width. */
+export const PICTURE_FRAMES = {
+  small: { width: 176, height: 176, fit: 'cover' },
+  large: { width: 720, height: 450, fit: 'cover' },
+} as const;
+
+export const PICTURE_SIZES = ['small', 'large'] as const;
+export type PictureSize = (typeof PICTURE_SIZES)[number];
+
+/** What follows the functions' public address, or null for a story with no picture. */
+export function picturePath(
+  { id, pictureVersion }: Pick<Story, 'id' | 'pictureVersion'>,
+  size: PictureSize,
+): string | null {
+  return pictureVersion && `newsPicture/${id}?size=${size}&v=${pictureVersion}`;
+}
+
 /** Sorts by time and is unique, so paging never skips stories published in the same second. */
 export function feedPosition({ publishedAt, id }: Pick<NewsItem, 'publishedAt' | 'id'>): string {
   return `${String(publishedAt).padStart(14, '0')}-${id}`;

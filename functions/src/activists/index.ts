@@ -1,1 +1,55 @@
-export {};
+import { isDeepStrictEqual } from 'node:util';
+import { publicEntry, type Activist } from '@domain/activists/activist';
+import { logDecision } from '../moderation/log';
+import { fileReport, settleReports } from '../moderation/reports';
+import { callable } from '../platform/callable';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { activists, listingRecords } from './collections';
+
+/** The log outlives an entry, so it never holds the name of someone who may ask to be removed. */
+const decision = (action: string, targetId: string, { role, region }: Activist) => ({
+  area: 'activists',
+  action,
+  targetId,
+  subject: `${role} · ${region}`,
+});
+
+export const saveActivist = callable('saveActivist', ({ activistId, isNew, entry }, staff) =>
+  db.runTransaction(async (transaction) => {
+    const listed = await transaction.get(activists.doc(activistId));
+    const recorded = await transaction.get(listingRecords.doc(activistId));
+    // An editor left open must not bring back someone who has been removed meanwhile.
+    const before = isNew ? listed.data() : dataOrRefuse(listed);
+    const activist = publicEntry(entry, staff.now);
+    const record = { basis: entry.basis, basisNote: entry.basisNote, recordedBy: staff.uid };
+    const stored = [{ ...before, updatedAt: staff.now }, recorded.data()];
+    if (isDeepStrictEqual(stored, [activist, record])) return;
+    transaction.set(listed.ref, activist).set(recorded.ref, record);
+    logDecision(transaction, staff, decision(before ? 'edited' : 'added', activistId, activist));
+  }),
+);
+
+export const removeActivist = callable('removeActivist', ({ activistId }, staff) =>
+  db.runTransaction(async (transaction) => {
+    const activist = (await transaction.get(activists.doc(activistId))).data();
+    if (!activist) return;
+    transaction.delete(activists.doc(activistId)).delete(listingRecords.doc(activistId));
+    settleReports(transaction, { kind: 'activist', targetId: activistId });
+    logDecision(transaction, staff, decision('removed', activistId, activist));
+  }),
+);
+
+export const requestActivistRemoval = callable(
+  'requestActivistRemoval',
+  async ({ activistId, requestId, message, contact }, { now }) => {
+    await fileReport({
+      kind: 'activist',
+      targetId: activistId,
+      reason: 'removal',
+      note: [message, contact].filter(Boolean).join('\n'),
+      // Even from a member, the request is not tied to an account: it would say who they are.
+      reporter: { requestId },
+      now,
+    });
+  },
+);

@@ -1,1 +1,51 @@
-export {};
+import * as z from 'zod';
+import { parseOrRefuse, Refusal } from '@domain/api/problem';
+import { documentId } from '@domain/common/schemas';
+import { PICTURE_SIZES } from '@domain/news/story';
+import { callable, SURGE } from '../platform/callable';
+import { endpoint, lastSegment } from '../platform/endpoint';
+import { job } from '../platform/job';
+import { expireStories } from './expire';
+import { pictureOf } from './pictures';
+import { setReaction } from './reactions';
+import { findStories } from './search';
+
+// The feed libraries load only in the functions that read feeds.
+export const aggregateNews = job(
+  'every 15 minutes',
+  async (now) => (await import('./aggregate')).readAllSources(now),
+  { memory: '1GiB' },
+);
+
+export const addNewsSource = callable(
+  'addNewsSource',
+  async (outlet, staff) => (await import('./curateSources')).addSource(outlet, staff),
+  { memory: '512MiB' },
+);
+
+export const switchNewsSource = callable('switchNewsSource', async (input, staff) =>
+  (await import('./curateSources')).switchSource(input, staff),
+);
+
+export const expireNews = job('every day 04:10', expireStories);
+
+export const searchNews = callable('searchNews', ({ search }) => findStories(search));
+
+export const reactToStory = callable(
+  'reactToStory',
+  ({ newsId, kind }, { uid }) => setReaction(newsId, { userId: uid, kind }),
+  SURGE,
+);
+
+const pictureRequest = z.object({ newsId: documentId, size: z.enum(PICTURE_SIZES), v: documentId });
+
+export const newsPicture = endpoint(
+  { methods: ['GET', 'HEAD'], needs: 'read', memory: '1GiB' },
+  async (request, response) => {
+    const asked = { ...request.query, newsId: lastSegment(request) };
+    const { newsId, size, v: version } = parseOrRefuse(pictureRequest, asked);
+    const picture = await pictureOf({ newsId, version }, size);
+    if (!picture) throw new Refusal('notFound');
+    response.type('webp').set('Cache-Control', 'public, max-age=31536000, immutable').send(picture);
+  },
+);

@@ -58,7 +58,7 @@ describe('formats', () => {
 
   it.each([
     ['webPage', '<!DOCTYPE html><html><body><code> <rss version="2.0"></code></body></html>'],
-    ['notAFeed', ''],
+    ['empty', ''],
     ['notAFeed', '{"error":"no"}'],
     ['malformed', rss([item(), item()]).slice(0, -45)],
     ['wrongEncoding', Buffer.from(rss([item({ title: 'Año' })]), 'latin1')],

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { NewsItem } from '@domain/news/story';
+import { fingerprint } from '../fingerprint';
 import { genreOf, topicOf } from '../topics/classify';
 import { pageKey } from './addresses';
 import type { Feed, FeedEntry } from './readFeed';
@@ -8,10 +8,6 @@ export interface IncomingStory {
   item: NewsItem;
   /** Recognises the story if the outlet moves it to a new address. */
   alias: string | null;
-}
-
-export function fingerprint(...parts: (string | number)[]): string {
-  return createHash('sha256').update(parts.join('\n')).digest('hex').slice(0, 20);
 }
 
 /**

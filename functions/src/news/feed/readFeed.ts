@@ -64,6 +64,7 @@ export function readFeed(bytes: Buffer, { address, contentType = '' }: Origin = 
 }
 
 function parse(text: string): RawFeed {
+  if (!text.trim()) throw new UnreadableFeed('empty');
   const root = /<(!doctype html|html|head|body|rss|(?:\w+:)?(?:feed|rdf))[\s>]/i.exec(text)?.[1];
   if (root && /html|head|body/i.test(root)) throw new UnreadableFeed('webPage');
   let feed: RawFeed | null;

@@ -1,0 +1,45 @@
+import type { Story } from './story';
+
+export const FEED_PAGE = 20;
+
+/** What a phone holds of a feed: its newest stories, with no gap among them. */
+export interface HeldFeed {
+  stories: Story[];
+  /** Every change up to this revision is included. */
+  revision: number;
+  hasOlder: boolean;
+}
+
+function newestFirst(preferred: Story[], others: Story[]): Story[] {
+  const byId = new Map([...others, ...preferred].map((story) => [story.id, story]));
+  return [...byId.values()].sort((a, b) => (a.position < b.position ? 1 : -1));
+}
+
+/** The position from which a refresh asks for changes. Older stories arrive by paging. */
+export function refreshFloor(held: HeldFeed): string {
+  return held.hasOlder ? (held.stories.at(-1)?.position ?? '') : '';
+}
+
+/** Adds the newest page of what changed since `held` was read. */
+export function withChanges(held: HeldFeed | undefined, page: Story[], revision: number): HeldFeed {
+  const stories = newestFirst(page, held?.stories ?? []);
+  const last = page[FEED_PAGE - 1];
+  if (!last) return { stories, revision, hasOlder: held?.hasOlder ?? false };
+  // More may have changed below a full page, so what is held there could have gaps.
+  return {
+    stories: stories.filter(({ position }) => position >= last.position),
+    revision,
+    hasOlder: true,
+  };
+}
+
+/** Adds the page that follows the position `after`, unless a refresh has since cut the feed. */
+export function withOlder(held: HeldFeed, after: string, page: Story[]): HeldFeed {
+  if (held.stories.at(-1)?.position !== after) return held;
+  return { ...held, stories: newestFirst(page, held.stories), hasOlder: page.length === FEED_PAGE };
+}
+
+export function newestOf(held: HeldFeed, count: number): HeldFeed {
+  if (held.stories.length <= count) return held;
+  return { ...held, stories: held.stories.slice(0, count), hasOlder: true };
+}

@@ -1,0 +1,31 @@
+import type { Reaction } from '@domain/news/reactions';
+import type { NewsSource } from '@domain/news/sources';
+import type { FeedHead, PictureSize, StoredStory } from '@domain/news/story';
+import { collection } from '../platform/firebase';
+
+/** What only the server needs of a story. Kept apart, it is never downloaded by a phone. */
+export interface IndexEntry {
+  sourceId: string;
+  alias: string | null;
+  /** Changes when the outlet rewords the story. */
+  digest: string;
+  imageUrl: string | null;
+  position: string;
+  terms: string[];
+}
+
+interface StoredPicture {
+  version: string;
+  /** Null when the outlet's picture could not be had. */
+  bytes: Buffer | null;
+  madeAt: number;
+}
+
+export const stories = collection<StoredStory>('news');
+export const storyIndex = collection<IndexEntry>('newsIndex');
+export const feedHead = collection<FeedHead>('newsFeed').doc('head');
+export const sources = collection<NewsSource>('newsSources');
+export const reactions = collection<Reaction>('reactions');
+
+export const storedPicture = (newsId: string, size: PictureSize) =>
+  collection<StoredPicture>('newsPictures').doc(`${newsId}_${size}`);
