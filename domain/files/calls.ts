@@ -1,3 +1,7 @@
+import * as z from 'zod';
+import { contract } from '../api/contract';
+import { fileId } from './files';
+
 export type FilesReason =
   | 'fileEmpty'
   | 'fileTooLarge'
@@ -7,4 +11,6 @@ export type FilesReason =
   | 'pictureUnreadable'
   | 'pictureTooLarge';
 
-export const filesCalls = {};
+export const filesCalls = {
+  discardUpload: contract({ needs: 'manageOwn', input: z.object({ fileId }) }),
+};

@@ -1,1 +1,3 @@
-export {};
+export { file } from './serve';
+export { discardUpload, sweepFiles } from './sweep';
+export { uploadFile } from './uploads';

@@ -1,5 +1,6 @@
 import { Refusal } from '@domain/api/problem';
 import type { Frame } from '@domain/files/files';
+import { realType } from './realType';
 
 /** Above any phone's camera; a few kilobytes of PNG can otherwise unpack to gigabytes. */
 const PIXELS_MAX = 52_000_000;
@@ -15,12 +16,8 @@ const PHOTO_TYPES = [
 
 /** A picture as a small, upright WebP with no EXIF or other metadata. It is never enlarged. */
 export async function toWebp(bytes: Uint8Array, frame: Frame, quality = 70): Promise<Buffer> {
-  const [{ default: sharp }, { fileTypeFromBuffer }] = await Promise.all([
-    import('sharp'),
-    import('file-type'),
-  ]);
-  const type = await fileTypeFromBuffer(bytes).catch(refuseAsUnreadable);
-  if (!type || !PHOTO_TYPES.includes(type.mime)) refuseAsUnreadable();
+  const [{ default: sharp }, type] = await Promise.all([import('sharp'), realType(bytes)]);
+  if (!type || !PHOTO_TYPES.includes(type)) refuseAsUnreadable();
 
   // The limit is checked here, from the header alone, so that the refusal can name it.
   const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });

@@ -1,0 +1,44 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { Refusal } from '@domain/api/problem';
+import type { FilePurpose, UploadedFile } from '@domain/files/files';
+import { deletedFiles, describeFile, files, publicFiles } from './records';
+
+/** A Transaction or a WriteBatch. Nothing here reads through it, so any order of writes will do. */
+interface Writer {
+  set(document: DocumentReference, fields: object): unknown;
+  update(document: DocumentReference, field: string, value: unknown): unknown;
+  delete(document: DocumentReference): unknown;
+}
+
+interface Claim {
+  ownerId: string;
+  purpose: FilePurpose;
+}
+
+/** Keeps an upload for good, if it is this person's and was made for this purpose. */
+export async function claimFile(writer: Writer, id: string, claim: Claim): Promise<UploadedFile>;
+export async function claimFile(writer: Writer, id: string | null, claim: Claim): Promise<unknown>;
+export async function claimFile(writer: Writer, id: string | null, { ownerId, purpose }: Claim) {
+  if (!id) return null;
+  const record = (await files.doc(id).get()).data();
+  if (!record?.isComplete || record.ownerId !== ownerId || record.purpose !== purpose) {
+    throw new Refusal('fileMissing');
+  }
+  writer.update(files.doc(id), 'unclaimedSince', null);
+  return describeFile(id, record);
+}
+
+/** Only pictures are ever served to the public, whatever is set here. */
+export function setFilePublic(writer: Writer, id: string | null, isPublic: boolean): void {
+  if (!id) return;
+  if (isPublic) writer.set(publicFiles.doc(id), {});
+  else writer.delete(publicFiles.doc(id));
+}
+
+/** Nobody can open the file after the commit. Its bytes go with the next sweep. */
+export function deleteFile(writer: Writer, id: string | null): void {
+  if (!id) return;
+  writer.delete(files.doc(id));
+  writer.delete(publicFiles.doc(id));
+  writer.set(deletedFiles.doc(id), {});
+}
