@@ -1,3 +1,51 @@
-export type CasesReason = never;
+import * as z from 'zod';
+import { contract, reply } from '../api/contract';
+import { documentId, requestId } from '../common/schemas';
+import { HOUR } from '../common/time';
+import { caseForm, nickname } from './case';
+import type { CaseNumberProblem } from './caseNumber';
+import { courtNoteForm } from './courtNote';
 
-export const casesCalls = {};
+/** Why USCIS gave no status. None of these uses up the wait. */
+export type AgencyFailure =
+  | 'agencyNotConfigured'
+  | 'agencyUnavailable'
+  | 'agencyBusy'
+  | 'receiptNotRecognised'
+  | 'receiptRejected';
+
+export type CasesReason =
+  | CaseNumberProblem
+  | AgencyFailure
+  | 'caseAlreadyAdded'
+  | 'tooManyCases'
+  | 'refreshTooSoon'
+  | 'refreshUnderWay'
+  | 'courtCannotBeAsked'
+  | 'hearingTimeFormat'
+  | 'hearingTimeAmbiguous'
+  | 'hearingNeedsDay';
+
+const oneCase = z.object({ caseId: documentId });
+
+export const casesCalls = {
+  addCase: contract({
+    needs: 'manageOwn',
+    input: z.object({ caseId: requestId, form: caseForm }),
+    output: reply<{ isRefreshDue: boolean }>(),
+    limit: { max: 40, per: HOUR },
+  }),
+  renameCase: contract({ needs: 'manageOwn', input: oneCase.extend({ nickname }) }),
+  removeCase: contract({ needs: 'manageOwn', input: oneCase }),
+  refreshCase: contract({
+    needs: 'manageOwn',
+    input: oneCase,
+    output: reply<{ hasChanged: boolean }>(),
+    // Failed checks use up no wait, so this is what guards the operator's USCIS quota.
+    limit: { max: 40, per: HOUR },
+  }),
+  noteCourtStatus: contract({
+    needs: 'manageOwn',
+    input: oneCase.extend({ noteId: requestId, note: courtNoteForm }),
+  }),
+};

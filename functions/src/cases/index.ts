@@ -1,1 +1,2 @@
-export {};
+export { addCase, noteCourtStatus, removeCase, renameCase } from './manage';
+export { refreshCase, sweepCaseChecks } from './refresh';

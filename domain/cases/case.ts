@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { refuseInput } from '../api/problem';
+import type { Localized } from '../common/language';
+import { line } from '../common/schemas';
+import { HOUR, type Day } from '../common/time';
+import { CASE_KINDS, parseCaseNumber, type CaseNumber } from './caseNumber';
+import type { CourtNote } from './courtNote';
+
+export const CASES_MAX = 20;
+export const NICKNAME_MAX = 40;
+export const REFRESH_WAIT = 6 * HOUR;
+
+/** What USCIS says of a case, in its own words. */
+export interface AgencyStatus {
+  form: string | null;
+  submittedOn: Day | null;
+  title: Localized;
+  description: Localized;
+  /** Newest first. */
+  history: { day: Day; text: Localized }[];
+}
+
+/** cases/{id}: private to its owner. */
+export interface Case extends CaseNumber {
+  userId: string;
+  nickname: string;
+  createdAt: number;
+  /** The last answer from USCIS, and its time. A court case never has them. */
+  lastStatus: AgencyStatus | null;
+  checkedAt: number | null;
+  /** What the owner of a court case wrote down, newest first. */
+  notes: CourtNote[];
+}
+
+export const nickname = line(0, NICKNAME_MAX);
+
+export const caseForm = z
+  .object({ kind: z.enum(CASE_KINDS), number: z.string().max(200), nickname })
+  .transform((form, context) => {
+    const parsed = parseCaseNumber(form.number, form.kind);
+    return 'problem' in parsed
+      ? refuseInput(context, parsed.problem, { field: 'number' })
+      : { ...parsed, nickname: form.nickname };
+  });
+
+/** When USCIS may be asked again, or null if it may be asked now. */
+export function nextRefreshAt(checkedAt: number | null, now: number): number | null {
+  return checkedAt !== null && now < checkedAt + REFRESH_WAIT ? checkedAt + REFRESH_WAIT : null;
+}

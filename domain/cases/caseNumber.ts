@@ -1,0 +1,42 @@
+import { cleanLine } from '../common/text';
+
+export const CASE_KINDS = ['agency', 'court'] as const;
+export type CaseKind = (typeof CASE_KINDS)[number];
+
+export interface CaseNumber {
+  kind: CaseKind;
+  number: string;
+}
+
+export type CaseNumberProblem = 'receiptFormat' | 'courtNumberFormat' | 'courtNumberNeedsZero';
+
+/**
+ * Reads a number as it is typed or pasted: "ioe-012 345 6789", "A# 123-456-789". Its own shape
+ * decides its kind; `expected` only chooses the advice when it has neither shape.
+ */
+export function parseCaseNumber(
+  typed: string,
+  expected: CaseKind,
+): CaseNumber | { problem: CaseNumberProblem } {
+  const text = cleanLine(typed.normalize('NFKC'))
+    .replace(/[\s#.:\-\u2010-\u2015\u2212]/g, '')
+    .toUpperCase();
+  if (/^[A-Z]{3}\d{10}$/.test(text)) return { kind: 'agency', number: text };
+  const digits = /^A?(\d+)$/.exec(text)?.[1] ?? '';
+  if (digits.length === 9) return { kind: 'court', number: digits };
+  // The zero is never added for them: eight digits may as well be nine with one left out.
+  if (digits.length === 8) return { problem: 'courtNumberNeedsZero' };
+  return { problem: expected === 'agency' ? 'receiptFormat' : 'courtNumberFormat' };
+}
+
+/** As official papers print it. */
+export function formatCaseNumber({ kind, number }: CaseNumber): string {
+  return kind === 'agency' ? number : number.replace(/^(\d{3})(\d{3})/, 'A$1-$2-');
+}
+
+/** Enough to tell one's own cases apart, and too little to look one up over a shoulder. */
+export function maskCaseNumber({ kind, number }: CaseNumber): string {
+  return kind === 'agency'
+    ? `${number.slice(0, 3)}••••••${number.slice(-4)}`
+    : `A•••-•••-${number.slice(-3)}`;
+}
