@@ -1,1 +1,2 @@
-export {};
+export { answerRequest, cancelRequest, removeAttachment, submitRequest } from './owner';
+export { setRequestStatus } from './staff';

@@ -1,0 +1,3 @@
+match /serviceRequests/{requestId} {
+  allow read: if isStaff() || isOwner(resource.data.userId);
+}

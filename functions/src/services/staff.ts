@@ -1,0 +1,31 @@
+import { Refusal } from '@domain/api/problem';
+import { staffMoves } from '@domain/services/request';
+import { logDecision } from '../moderation/log';
+import { callable } from '../platform/callable';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { serviceRequests, takeStep } from './records';
+
+export const setRequestStatus = callable(
+  'setRequestStatus',
+  ({ requestId, changeId, status, message }, staff) =>
+    db.runTransaction(async (transaction) => {
+      const request = dataOrRefuse(await transaction.get(serviceRequests.doc(requestId)));
+      if (request.timeline.some(({ id }) => id === changeId)) return;
+      if (!staffMoves(request.status).includes(status)) throw new Refusal('requestCannotMove');
+      takeStep(transaction, requestId, request, {
+        id: changeId,
+        status,
+        at: staff.now,
+        by: 'staff',
+        message,
+        fileNames: [],
+      });
+      // The message stays out of the log, which outlives the owner's account.
+      logDecision(transaction, staff, {
+        area: 'services',
+        action: status,
+        targetId: requestId,
+        subject: '',
+      });
+    }),
+);
