@@ -3,6 +3,9 @@ import * as z from 'zod';
 export const STORES = ['appStore', 'googlePlay'] as const;
 export type Store = (typeof STORES)[number];
 
+/** The iOS bundle id and the Android package name. */
+export const APP_ID = 'app.orillas';
+
 /** The monthly auto-renewing subscription. It has this id in both stores. */
 export const PRO_PRODUCT_ID = 'app.orillas.pro.monthly';
 
@@ -34,8 +37,8 @@ export interface Plan {
   isSandbox: boolean;
 }
 
-export function manageAddress(store: Store, appId: string): string {
+export function manageAddress(store: Store): string {
   return store === 'appStore'
     ? 'https://apps.apple.com/account/subscriptions'
-    : `https://play.google.com/store/account/subscriptions?sku=${PRO_PRODUCT_ID}&package=${appId}`;
+    : `https://play.google.com/store/account/subscriptions?sku=${PRO_PRODUCT_ID}&package=${APP_ID}`;
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { appStoreNotification, transactionOf } from '@dev/stores/appStore';
-import { createSigningChain, signWith } from '@dev/stores/certificates';
-import { applyEvent, sell, type Sale } from '@dev/stores/ledger';
+import { appStoreNotification, transactionOf } from '@dev/standIns/stores/appStore';
+import { createSigningChain, signWith } from '@dev/standIns/stores/certificates';
+import { applyEvent, sell, type Sale } from '@dev/standIns/stores/ledger';
 import { DAY, MINUTE } from '@domain/common/time';
 import { createAppStore } from '@server/pro/stores/appStore';
 import { NotOurPurchase, StoreOutage } from '@server/pro/stores/verifier';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { googlePlayNotification } from '@dev/stores/googlePlay';
-import { applyEvent, orderIdOf, sell, type Sale } from '@dev/stores/ledger';
+import { googlePlayNotification } from '@dev/standIns/stores/googlePlay';
+import { applyEvent, orderIdOf, sell, type Sale } from '@dev/standIns/stores/ledger';
 import { DAY } from '@domain/common/time';
 import { grantsPro } from '@domain/pro/entitlement';
 import { createGooglePlay } from '@server/pro/stores/googlePlay';

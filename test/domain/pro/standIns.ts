@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { afterAll } from 'vitest';
-import { APP_ID, createCredentials } from '@dev/stores/credentials';
-import type { Ledger } from '@dev/stores/ledger';
-import { standInStores } from '@dev/stores/stores';
+import { createCredentials } from '@dev/standIns/stores/credentials';
+import type { Ledger } from '@dev/standIns/stores/ledger';
+import { standInStores } from '@dev/standIns/stores/router';
+import { APP_ID } from '@domain/pro/purchase';
 
 /** The stand-in stores on a port of their own, and the settings that reach them. */
 export async function startStores() {

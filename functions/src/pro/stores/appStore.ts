@@ -95,8 +95,7 @@ export function createAppStore(access: AppStoreAccess): StoreVerifier {
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(await importPKCS8(access.privateKey, 'ES256'));
-    const reply = await storeRequest({
-      url: `${host}/inApps/v1/subscriptions/${key}`,
+    const reply = await storeRequest(`${host}/inApps/v1/subscriptions/${key}`, {
       headers: { Authorization: `Bearer ${token}` },
     });
     if (reply.status === 429) {

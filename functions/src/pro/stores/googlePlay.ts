@@ -1,8 +1,8 @@
-import type { AxiosRequestConfig } from 'axios';
 import { importPKCS8, SignJWT } from 'jose';
 import * as z from 'zod';
 import { MINUTE, SECOND } from '@domain/common/time';
 import { PRO_PRODUCT_ID } from '@domain/pro/purchase';
+import type { SourceRequest } from '../../platform/fetchSource';
 import {
   pushedNotification,
   readingOf,
@@ -29,7 +29,7 @@ export interface GooglePlay extends StoreVerifier {
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 /** Malformed or another app's, unknown, and expired for over 60 days. */
-const NO_SUCH_PURCHASE = [400, 404, 410];
+const noSuchPurchase = z.object({ error: z.object({ code: z.literal([400, 404, 410]) }) });
 /** A token goes into a path, where "..", "/" or ":" would ask for something else. */
 const PURCHASE_TOKEN = /^[\w-][\w.-]{0,1999}$/;
 
@@ -53,17 +53,16 @@ export function createGooglePlay(access: GooglePlayAccess): GooglePlay {
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,
     });
-    const reply = await storeRequest({ method: 'POST', url: access.tokenUrl, data });
+    const reply = await storeRequest(access.tokenUrl, { method: 'POST', data });
     const { access_token: token, expires_in: seconds } = bodyOf(reply, grant);
     session = { token, until: Date.now() + seconds * SECOND - MINUTE };
     return token;
   }
 
-  async function ask(path: string, request: AxiosRequestConfig = {}) {
+  async function ask(path: string, request: SourceRequest = {}) {
     const send = async () =>
-      storeRequest({
+      storeRequest(base + path, {
         ...request,
-        url: base + path,
         headers: { Authorization: `Bearer ${await accessToken()}` },
       });
     const reply = await send();
@@ -82,7 +81,7 @@ export function createGooglePlay(access: GooglePlayAccess): GooglePlay {
 
     async read(key) {
       const reply = await ask(`/subscriptionsv2/tokens/${key}`);
-      if (NO_SUCH_PURCHASE.includes(reply.status)) {
+      if (noSuchPurchase.safeParse(reply.data).success) {
         throw new NotOurPurchase(`Google Play answered ${reply.status}`);
       }
       return readingOf(key, bodyOf(reply, subscriptionPurchase));

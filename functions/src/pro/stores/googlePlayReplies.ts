@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { PRO_PRODUCT_ID, type PurchaseState } from '@domain/pro/purchase';
+import { jsonIn } from './storeRequest';
 import { NotOurPurchase, StoreOutage, type StoreReading } from './verifier';
 
 const STATES = new Map<string, PurchaseState>([
@@ -53,14 +54,7 @@ export const voidedPage = z.object({
 
 const aboutPurchase = z.object({ purchaseToken: z.string() }).optional();
 
-function decodeJson(base64: string, context: z.RefinementCtx): unknown {
-  try {
-    return JSON.parse(Buffer.from(base64, 'base64').toString());
-  } catch {
-    context.addIssue('Not JSON');
-    return z.NEVER;
-  }
-}
+const decodeJson = (base64: string) => jsonIn(Buffer.from(base64, 'base64'));
 
 export const pushedNotification = z
   .object({ message: z.object({ data: z.base64().transform(decodeJson) }) })

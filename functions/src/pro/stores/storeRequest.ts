@@ -1,27 +1,29 @@
-import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import type * as z from 'zod';
 import { SECOND } from '@domain/common/time';
+import { fetchSource, type SourceRequest } from '../../platform/fetchSource';
 import { StoreOutage } from './verifier';
 
-const TIMEOUT = 10 * SECOND;
-const MAX_REPLY_BYTES = 2 ** 20;
+export type StoreReply = Pick<AxiosResponse<unknown>, 'status' | 'headers' | 'data'>;
 
-export type StoreReply = AxiosResponse<unknown>;
-
-/** Resolves with any status, because the stores' errors carry meaning. */
-export async function storeRequest(request: AxiosRequestConfig): Promise<StoreReply> {
+/** Null for anything else, such as a gateway's error page. */
+export function jsonIn(bytes: Buffer): unknown {
   try {
-    return await axios.request({
-      ...request,
-      signal: AbortSignal.timeout(TIMEOUT),
-      maxContentLength: MAX_REPLY_BYTES,
-      maxRedirects: 0,
-      validateStatus: null,
-    });
-  } catch (error) {
-    // The error itself holds the request, with our credentials and the purchase token.
-    throw new StoreOutage(`No reply from the store: ${isAxiosError(error) ? error.code : 'error'}`);
+    return JSON.parse(bytes.toString());
+  } catch {
+    return null;
   }
+}
+
+export async function storeRequest(url: string, request: SourceRequest): Promise<StoreReply> {
+  const { status, headers, data } = await fetchSource(url, {
+    ...request,
+    timeout: 10 * SECOND,
+  }).catch((error: { code?: string }) => {
+    // The error itself holds the request, with our credentials and the purchase token.
+    throw new StoreOutage(`No reply from the store: ${error.code}`);
+  });
+  return { status, headers, data: jsonIn(data) };
 }
 
 export function bodyOf<S extends z.ZodType>(reply: StoreReply, schema: S): z.output<S> {

@@ -1,7 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { DAY } from '@domain/common/time';
-import { PRO_PRODUCT_ID, type Store } from '@domain/pro/purchase';
-import { APP_ID } from './credentials';
+import { APP_ID, PRO_PRODUCT_ID, type Store } from '@domain/pro/purchase';
 
 const PERIOD = 30 * DAY;
 const GRACE = 2 * DAY;

@@ -1,8 +1,6 @@
 import { generateKeyPairSync, randomUUID, type KeyPairKeyObjectResult } from 'node:crypto';
 import { createSigningChain } from './certificates';
 
-export const APP_ID = 'app.orillas';
-
 const pemOf = ({ privateKey }: KeyPairKeyObjectResult) =>
   String(privateKey.export({ type: 'pkcs8', format: 'pem' }));
 

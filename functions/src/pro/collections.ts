@@ -1,0 +1,28 @@
+import { createHash } from 'node:crypto';
+import type { Claim, Ownership } from '@domain/pro/ownership';
+import type { Plan, Store } from '@domain/pro/purchase';
+import { collection } from '../platform/firebase';
+import type { StoreReading, VoidedOrder } from './stores/verifier';
+
+export type PurchaseName = Pick<StoreReading, 'store' | 'key'>;
+
+/** The latest reading of one subscription, and who holds it. */
+export interface Purchase extends Omit<StoreReading, 'accountToken' | 'resumes'>, Ownership {
+  /** When the store was asked. A slower, earlier answer must not overwrite this one. */
+  readAt: number;
+  voided: VoidedOrder | null;
+  isReplaced: boolean;
+  /** When to ask again without waiting for the daily re-check. */
+  retryAt: number | null;
+  /** The daily re-check leaves it alone from then on. */
+  watchedUntil: number;
+}
+
+export const purchases = collection<Purchase>('purchases');
+export const plans = collection<Plan>('plans');
+export const billingAccounts = collection<{ accountToken: string }>('billingAccounts');
+export const unverifiedClaims = collection<PurchaseName & Claim>('unverifiedClaims');
+
+export function purchaseId(store: Store, key: string): string {
+  return createHash('sha256').update(`${store} ${key}`).digest('hex');
+}

@@ -1,0 +1,44 @@
+import { logger } from 'firebase-functions/logger';
+import { Refusal } from '@domain/api/problem';
+import { grantsPro } from '@domain/pro/entitlement';
+import type { Claim } from '@domain/pro/ownership';
+import type { Receipt } from '@domain/pro/purchase';
+import { callable } from '../platform/callable';
+import { accountTokenOf } from './accountToken';
+import { purchaseId, unverifiedClaims } from './collections';
+import { canVerify, verifierFor } from './stores/configured';
+import { NotOurPurchase, StoreOutage } from './stores/verifier';
+import { syncPurchase } from './syncPurchase';
+
+export const startPurchase = callable('startPurchase', async ({ store }, { uid }) => {
+  if (!canVerify(store)) throw new Refusal('billingUnavailable');
+  return { accountToken: await accountTokenOf(uid) };
+});
+
+async function redeem({ store, proof }: Receipt, claim: Claim) {
+  const key = await (await verifierFor(store)).keyOf(proof);
+  return syncPurchase({ store, key }, { claim }).catch(async (error: unknown) => {
+    // The phone may never ask again, and Google refunds what goes unacknowledged.
+    if (error instanceof StoreOutage) {
+      const id = `${claim.uid}-${claim.intent}-${purchaseId(store, key)}`;
+      await unverifiedClaims.doc(id).set({ store, key, ...claim });
+    }
+    throw error;
+  });
+}
+
+function refuse(error: unknown): never {
+  if (!(error instanceof NotOurPurchase || error instanceof StoreOutage)) throw error;
+  logger.warn('A receipt was not verified', error.message);
+  throw new Refusal(error instanceof StoreOutage ? 'storeUnreachable' : 'receiptInvalid');
+}
+
+export const verifyReceipt = callable(
+  'verifyReceipt',
+  async ({ receipt, intent }, { uid, now }) => {
+    const purchase = await redeem(receipt, { uid, intent, at: now }).catch(refuse);
+    if (purchase.ownerId !== uid) throw new Refusal('purchaseOwnedElsewhere');
+    if (purchase.state === 'pending') return { verdict: 'pending' };
+    return { verdict: grantsPro(purchase, Date.now()) ? 'granted' : 'ended' };
+  },
+);
