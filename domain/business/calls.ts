@@ -41,7 +41,7 @@ export const businessCalls = {
   }),
   unpublishBusinessPage: contract({ needs: 'retireBusiness', input: z.object({}) }),
   deleteBusinessPage: contract({ needs: 'retireBusiness', input: z.object({}) }),
-  /** A null reason enables it again. */
+  /** `id` is a page's slug or a short code. A null reason enables it again. */
   moderateBusiness: contract({
     needs: 'moderate',
     input: z.object({

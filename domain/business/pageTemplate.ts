@@ -60,11 +60,9 @@ function openingHours({ hours, language }: PageContent): Html {
 }
 
 /** The whole document, for the public address and for the builder's preview alike. */
-export function businessPageHtml(page: PageContent, url: string, logoUrl: string | null): string {
+export function businessPageHtml(page: PageContent, url: string, logoUrl: string | null): Html {
   const words = WORDS[page.language];
   const summary = excerpt(page.description, 150);
-  // The content security policy names the style by its hash, so it is written byte for byte.
-  const style = new Html(`<style>${pageStyle(page.theme)}</style>`);
   const logo = logoUrl
     ? html`<img class="logo" src="${logoUrl}" alt="" />`
     : html`<div class="logo" aria-hidden="true">${monogram(page.name)}</div>`;
@@ -76,6 +74,7 @@ export function businessPageHtml(page: PageContent, url: string, logoUrl: string
         <title>${page.name}</title>
         <meta name="description" content="${summary}" />
         <meta name="theme-color" content="${THEME_COLOURS[page.theme].deep}" />
+        <link rel="icon" href="${logoUrl ?? 'data:,'}" />
         <link rel="canonical" href="${url}" />
         <meta property="og:type" content="website" />
         <meta property="og:title" content="${page.name}" />
@@ -83,7 +82,9 @@ export function businessPageHtml(page: PageContent, url: string, logoUrl: string
         <meta property="og:url" content="${url}" />
         ${logoUrl && html`<meta property="og:image" content="${logoUrl}" />`}
         <meta name="twitter:card" content="summary" />
-        ${style}
+        <style>
+          ${new Html(pageStyle(page.theme))}
+        </style>
       </head>
       <body>
         <header>
@@ -106,5 +107,5 @@ export function businessPageHtml(page: PageContent, url: string, logoUrl: string
         </main>
         <footer>${words.madeWith}</footer>
       </body>
-    </html>`.markup;
+    </html>`;
 }

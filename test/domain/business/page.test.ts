@@ -16,10 +16,11 @@ const cafe = pageForm.parse({
   theme: 'sea',
   language: 'es',
 });
+const render = (...given: Parameters<typeof businessPageHtml>) => businessPageHtml(...given).markup;
 const tagsOf = (markup: string) => markup.match(/<\/?[a-z!]\w*|"/gi);
 
 test('has call and WhatsApp buttons, hours and link-preview tags, and no script', () => {
-  const markup = businessPageHtml(cafe, ADDRESS, 'https://example.org/logo');
+  const markup = render(cafe, ADDRESS, 'https://example.org/logo');
   for (const piece of [
     'href="tel:+5351234567"',
     'href="https://wa.me/5351234567"',
@@ -35,25 +36,23 @@ test('has call and WhatsApp buttons, hours and link-preview tags, and no script'
 });
 
 test('leaves out what the owner left out, and draws initials for a logo', () => {
-  const bare = businessPageHtml({ ...cafe, hasWhatsApp: false, hours: [] }, ADDRESS, null);
+  const bare = render({ ...cafe, hasWhatsApp: false, hours: [] }, ADDRESS, null);
   expect(bare).not.toMatch(/wa\.me|Horario|og:image|<img/);
   expect(bare).toContain('>CÑ<');
-  expect(businessPageHtml({ ...cafe, phone: null }, ADDRESS, null)).not.toMatch(/tel:|wa\.me/);
+  expect(render({ ...cafe, phone: null }, ADDRESS, null)).not.toMatch(/tel:|wa\.me/);
 });
 
 test('speaks the language that the owner chose', () => {
-  const markup = businessPageHtml({ ...cafe, language: 'en' }, ADDRESS, null);
+  const markup = render({ ...cafe, language: 'en' }, ADDRESS, null);
   expect(markup).toMatch(/lang="en"[^]*Call[^]*Monday to Friday/);
 });
 
 test('the owner’s text never becomes markup', () => {
   const hostile = fc.string({ unit: fc.constantFrom('<script>', '</title>', '"', "'", '<', 'a ') });
-  const expected = tagsOf(businessPageHtml(cafe, ADDRESS, null));
+  const expected = tagsOf(render(cafe, ADDRESS, null));
   fc.assert(
     fc.property(hostile, hostile, (name, description) => {
-      expect(tagsOf(businessPageHtml({ ...cafe, name, description }, ADDRESS, null))).toEqual(
-        expected,
-      );
+      expect(tagsOf(render({ ...cafe, name, description }, ADDRESS, null))).toEqual(expected);
     }),
     { seed: 4 },
   );
@@ -70,5 +69,5 @@ test('the heaviest page that can be saved is under 15 kB', () => {
       closes: 630 + index * 30,
     })),
   });
-  expect(Buffer.byteLength(businessPageHtml(heaviest, ADDRESS, ADDRESS))).toBeLessThan(15_000);
+  expect(Buffer.byteLength(render(heaviest, ADDRESS, ADDRESS))).toBeLessThan(15_000);
 });

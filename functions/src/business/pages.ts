@@ -1,0 +1,58 @@
+import { Refusal } from '@domain/api/problem';
+import { formerSlugsAfter } from '@domain/business/page';
+import { slugAlternatives } from '@domain/business/slug';
+import { claimFile, deleteFile, setFilePublic } from '../files/claims';
+import { callable } from '../platform/callable';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { businessPages, pageSlugs } from './collections';
+
+export const checkSlug = callable('checkSlug', async ({ slug }, { uid }) => {
+  const candidates = [slug, ...slugAlternatives(slug)].map((name) => pageSlugs.doc(name));
+  const holders = await db.getAll(...candidates);
+  const free = holders.find((holder) => !holder.exists || holder.get('ownerId') === uid)?.id;
+  return free === slug
+    ? { isFree: true, alternative: null }
+    : { isFree: false, alternative: free ?? null };
+});
+
+export const saveBusinessPage = callable('saveBusinessPage', (page, { uid, now }) =>
+  db.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(businessPages.doc(uid))).data();
+    const holder = (await transaction.get(pageSlugs.doc(page.slug))).data();
+    if (stored?.block) throw new Refusal('disabledByStaff');
+    if (holder && holder.ownerId !== uid) throw new Refusal('slugTaken', undefined, 'slug');
+
+    await claimFile(transaction, page.logoId, { ownerId: uid, purpose: 'logo' });
+    setFilePublic(transaction, page.logoId, page.published);
+    if (stored && stored.logoId !== page.logoId) deleteFile(transaction, stored.logoId);
+
+    const { kept: formerSlugs, released } = formerSlugsAfter(stored, page.slug);
+    released.forEach((slug) => transaction.delete(pageSlugs.doc(slug)));
+    transaction.set(pageSlugs.doc(page.slug), { ownerId: uid });
+    transaction.set(businessPages.doc(uid), { ...page, formerSlugs, block: null, updatedAt: now });
+  }),
+);
+
+export const unpublishBusinessPage = callable('unpublishBusinessPage', (_, { uid }) =>
+  db.runTransaction(async (transaction) => {
+    const page = dataOrRefuse(await transaction.get(businessPages.doc(uid)));
+    transaction.update(businessPages.doc(uid), { published: false });
+    setFilePublic(transaction, page.logoId, false);
+  }),
+);
+
+export function deletePageOf(uid: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const page = (await transaction.get(businessPages.doc(uid))).data();
+    if (!page) return;
+    for (const slug of [page.slug, ...page.formerSlugs]) {
+      // Or else deleting a disabled page and making it again would bring its links back to life.
+      if (page.block) transaction.set(pageSlugs.doc(slug), { ownerId: null });
+      else transaction.delete(pageSlugs.doc(slug));
+    }
+    deleteFile(transaction, page.logoId);
+    transaction.delete(businessPages.doc(uid));
+  });
+}
+
+export const deleteBusinessPage = callable('deleteBusinessPage', (_, { uid }) => deletePageOf(uid));
