@@ -59,9 +59,14 @@ main(async () => {
     await saveData();
   }
   await stack.watchFunctions();
-  const expo = await startService('expo', ['expo', 'start', `--port=${ports.web}`], /Waiting on/, {
-    env: toolEnvironment({ ORILLAS_APP_ADAPTERS: 'dev/app/adapters.ts' }),
-  });
+  const expo = await startService(
+    'expo',
+    ['expo', 'start', `--port=${ports.web}`, lanAddress ? '--lan' : '--localhost'],
+    /Waiting on/,
+    {
+      env: toolEnvironment({ ORILLAS_APP_ADAPTERS: 'dev/app/adapters.ts' }),
+    },
+  );
   printAddresses(lanAddress);
 
   const timer = setInterval(

@@ -11,6 +11,7 @@ export function functionsBundle(outdir: string, adapters?: string): BuildOptions
     splitting: true,
     sourcemap: true,
     format: 'esm',
+    outExtension: { '.js': '.mjs' },
     platform: 'node',
     target: 'node20',
     external: Object.keys(dependencies),

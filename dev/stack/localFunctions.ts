@@ -7,7 +7,7 @@ import { stackFolder } from './place';
 // Apart from functions/lib, so that a bundle with the local adapters is never deployed.
 const folder = join(stackFolder, 'functions');
 
-export const localBundle = join(folder, 'lib', 'index.js');
+export const localBundle = join(folder, 'lib', 'index.mjs');
 
 /** Builds the functions for the emulator. The result can watch for changes. */
 export async function buildLocalFunctions(secrets: string) {

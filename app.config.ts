@@ -1,0 +1,66 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const NAVY = '#06285C';
+
+const permissionTexts = {
+  es: {
+    NSPhotoLibraryUsageDescription: 'Para elegir una portada, un logo o tu foto de perfil.',
+    NSPhotoLibraryAddUsageDescription: 'Para guardar tus códigos QR en la galería.',
+    NSFaceIDUsageDescription: 'Para que solo tú puedas abrir Orillas.',
+  },
+  en: {
+    NSPhotoLibraryUsageDescription: 'To choose a cover, a logo or your profile photo.',
+    NSPhotoLibraryAddUsageDescription: 'To save your QR codes to your photos.',
+    NSFaceIDUsageDescription: 'So that only you can open Orillas.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Orillas',
+  slug: 'orillas',
+  scheme: 'orillas',
+  description: 'Cuba, de orilla a orilla',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { es: { ios: permissionTexts.es }, en: { ios: permissionTexts.en } },
+  ios: {
+    bundleIdentifier: 'app.orillas',
+    usesAppleSignIn: true,
+    infoPlist: { ...permissionTexts.es, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'app.orillas',
+    // Google's sign-in returns to a scheme named after the package.
+    scheme: 'app.orillas',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: NAVY },
+    blockedPermissions: [
+      'CAMERA',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_MEDIA_AUDIO',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { lang: 'es', favicon: './assets/favicon.png', themeColor: NAVY },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY },
+    ],
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['expo-media-library', { granularPermissions: [] }],
+    'expo-apple-authentication',
+    'expo-local-authentication',
+    'expo-localization',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

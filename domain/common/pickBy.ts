@@ -1,0 +1,6 @@
+/** One of the choices, always the same one for the same seed. */
+export function pickBy<T>(seed: string, choices: readonly [T, ...T[]]): T {
+  let hash = 2166136261;
+  for (const character of seed) hash = Math.imul(hash ^ character.charCodeAt(0), 16777619);
+  return choices[(hash >>> 8) % choices.length] ?? choices[0];
+}

@@ -1,0 +1,40 @@
+const { readdirSync } = require('node:fs');
+
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@?firebase',
+  '@10play',
+  '@shopify/flash-list',
+  '@gorhom',
+];
+
+const nativeMocks = readdirSync(`${__dirname}/test/screens`)
+  .filter((file) => file.endsWith('.mocks.ts'))
+  .map((file) => `<rootDir>/test/screens/${file}`);
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/screens'],
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts', ...nativeMocks],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)': '<rootDir>/src/$1',
+    '^@(domain|content|test|dev)/(.*)': '<rootDir>/$1/$2',
+    '^@adapters/app$': '<rootDir>/src/services/noAdapters',
+  },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  forceExit: true,
+};

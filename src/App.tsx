@@ -1,0 +1,80 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLockGate } from '@/components/account/AppLockGate';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { Toasts } from '@/components/ui/Toasts';
+import { COLUMN_WIDTH } from '@/constants/layout';
+import { makeStyles, ThemeProvider } from '@/context/theme';
+import { useDeviceNotifications } from '@/hooks/inbox/useDeviceNotifications';
+import { useReceiptRetry } from '@/hooks/pro/useReceiptRetry';
+import { useBackEnd } from '@/hooks/useBackEnd';
+import { useStartUp } from '@/hooks/useStartUp';
+import { Navigator } from '@/navigation/Navigator';
+import { CrashScreen, MissingSettingsScreen } from '@/screens/common/FailureScreens';
+import { persistOptions, queryClient } from '@/services/cache';
+import { missingVariables } from '@/services/environment';
+import { settings } from '@/services/settings';
+
+void preventAutoHideAsync();
+
+export function App() {
+  const isReady = useStartUp();
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  const missing = missingVariables(settings);
+  return (
+    <ThemeProvider>
+      <Column>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            {missing.length > 0 ? <MissingSettingsScreen names={missing} /> : <Connected />}
+          </PersistQueryClientProvider>
+        </ErrorBoundary>
+      </Column>
+    </ThemeProvider>
+  );
+}
+
+function Connected() {
+  useBackEnd();
+  useDeviceNotifications();
+  useReceiptRetry();
+  return (
+    <AppLockGate>
+      <Navigator />
+      <ConfirmHost />
+      <Toasts />
+    </AppLockGate>
+  );
+}
+
+function Column({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider>
+        <View style={styles.column}>{children}</View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.border },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
+}));

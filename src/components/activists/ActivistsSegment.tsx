@@ -1,0 +1,3 @@
+export function ActivistsSegment() {
+  return null;
+}

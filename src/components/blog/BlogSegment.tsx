@@ -1,0 +1,3 @@
+export function BlogSegment() {
+  return null;
+}

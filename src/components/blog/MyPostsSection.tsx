@@ -1,0 +1,3 @@
+export function MyPostsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CampaignsSegment() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyCampaignsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Queue } from '@/components/moderation/queue';
+
+export const newsQueues: Queue[] = [];

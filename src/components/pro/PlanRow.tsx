@@ -1,0 +1,3 @@
+export function PlanRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RatesStrip() {
+  return null;
+}

@@ -1,0 +1,95 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { matchesSearch } from '@domain/common/text';
+import { RADIUS, SHADOW } from '@/constants/layout';
+import { makeStyles, useColors } from '@/context/theme';
+import { Field, type FieldProps } from './Field';
+import type { Option, Picking } from './options';
+import { PickerButton } from './PickerButton';
+import { InSheet } from './Sheet';
+import { Text } from './Text';
+import { SearchBox } from './TextBox';
+
+const MOST_WITHOUT_SEARCH = 12;
+
+export type SelectProps<Value> = Picking<Value> & FieldProps & { placeholder?: string };
+
+export function Select<Value extends string>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  ...field
+}: SelectProps<Value>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const dropdown = useRef<IDropdownRef>(null);
+  const isLong = options.length > MOST_WITHOUT_SEARCH;
+  // The library writes to the items that it is given.
+  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  return (
+    <Field {...field}>
+      <View>
+        {/* The library's own button has no role and does not say its value, so ours covers it. */}
+        <View aria-hidden style={styles.covered}>
+          <Dropdown
+            ref={dropdown}
+            data={data}
+            labelField="label"
+            valueField="value"
+            value={value}
+            onChange={(option: Option<Value>) => onChange(option.value)}
+            accessibilityLabel={field.label}
+            mode={isLong ? 'modal' : 'default'}
+            search={isLong}
+            searchQuery={(typed, label) => matchesSearch(label, typed)}
+            renderInputSearch={(search) => (
+              <InSheet value={false}>
+                <View style={styles.search}>
+                  <SearchBox label={t('common.search')} onChangeText={search} />
+                </View>
+              </InSheet>
+            )}
+            renderItem={({ label }: Option<Value>) => <Text style={styles.option}>{label}</Text>}
+            renderRightIcon={() => null}
+            autoScroll={false}
+            inverted={false}
+            activeColor={colors.brandSoft}
+            backgroundColor={isLong ? colors.scrim : undefined}
+            containerStyle={[styles.list, isLong && styles.longList]}
+            style={styles.anchor}
+          />
+        </View>
+        <PickerButton
+          {...field}
+          chosen={options.find((option) => option.value === value)?.label}
+          placeholder={placeholder ?? t('common.choose')}
+          icon="chevron-down"
+          onPress={() => {
+            Keyboard.dismiss();
+            dropdown.current?.open();
+          }}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  covered: { position: 'absolute', inset: 0, opacity: 0, visibility: 'hidden' },
+  anchor: { flex: 1 },
+  list: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: SHADOW.raised,
+  },
+  longList: { width: 300, height: 440 },
+  search: { padding: 8 },
+  option: { paddingHorizontal: 14, paddingVertical: 12 },
+}));

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail: string;
+  badge?: ReactNode;
+  onPress(): unknown;
+}
+
+export function Tile({ icon, tone, title, detail, badge, onPress }: Props) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Row align="flex-start" justify="space-between">
+        <IconDisc icon={icon} tone={tone} />
+        {badge}
+      </Row>
+      <Stack gap={4}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+export function TileGrid({ children }: PropsWithChildren) {
+  return (
+    <Row wrap gap={12} align="stretch">
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%' } });

@@ -1,0 +1,11 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+/** What every control that picks one of several takes. */
+export interface Picking<Value> {
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null | undefined;
+  onChange(value: NoInfer<Value>): void;
+}

@@ -1,0 +1,27 @@
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { queryClient } from '@/services/cache';
+import { refreshAccount, watchSession } from '@/services/session';
+import { forgetSharedFiles } from '@/services/shareFile';
+import { watchConnection } from '@/services/transport';
+import { useSession } from '@/state/session';
+
+/** Keeps the session, the account and the connection current while the app is open. */
+export function useBackEnd(): void {
+  const uid = useSession((session) => session.uid);
+  useQuery({ queryKey: ['session', uid], queryFn: refreshAccount, enabled: uid !== null });
+
+  useEffect(() => {
+    forgetSharedFiles();
+    const appState = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    const stops = [
+      watchSession(),
+      watchConnection(() => void queryClient.refetchQueries({ type: 'active', stale: true })),
+      () => appState.remove(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+}

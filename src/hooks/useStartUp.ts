@@ -1,0 +1,36 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
+import Icons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { i18n } from '@/locales';
+import { useDrafts } from '@/state/drafts';
+import { usePreferences } from '@/state/preferences';
+import { useSession } from '@/state/session';
+
+/** Loads what the first screen needs, all of it from the phone, and tells when that is done. */
+export function useStartUp(): boolean {
+  const [hasFonts, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    SourceSerif4_700Bold,
+    ...Icons.font,
+  });
+  const [hasState, setHasState] = useState(false);
+  useEffect(() => {
+    void Promise.all([usePreferences.loaded, useSession.loaded, useDrafts.loaded]).then(() =>
+      setHasState(true),
+    );
+  }, []);
+
+  const chosen = usePreferences((preferences) => preferences.language);
+  const [{ languageCode }] = useLocales();
+  const language = (chosen === 'system' ? languageCode : chosen) === 'en' ? 'en' : 'es';
+  useEffect(() => void i18n.changeLanguage(language), [language]);
+
+  return hasState && (hasFonts || fontError !== null);
+}

@@ -1,0 +1,89 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import type { Capability } from '@domain/access/table';
+import { calls, type CallInput, type CallName, type CallOutput } from '@domain/api/calls';
+import { problemOf, type Problem } from '@domain/api/problem';
+import { explain } from '@/locales';
+import { requireAccess } from '@/navigation/gate';
+import { queryClient } from '@/services/cache';
+import { haptic, toast } from '@/services/feedback';
+import { callFunction } from '@/services/functions';
+import { useConnection } from '@/state/connection';
+
+export interface WriteOptions<Input, Output> {
+  /** Why sign-in or Pro is being asked for, as a sentence. */
+  reason?: string;
+  /** Reads that the write makes stale, by the start of their keys. */
+  refresh?: QueryKey[];
+  /** The toast on success. */
+  done?: string;
+  onDone?(output: Output, input: Input): unknown;
+  /** Return true once the problem is on screen, to skip its toast. */
+  onProblem?(problem: Problem, input: Input): boolean | void;
+}
+
+export interface WriteState {
+  isBusy: boolean;
+  isOffline: boolean;
+}
+
+const STANDING_CHANGED = ['signInRequired', 'proRequired', 'suspended'];
+
+/** Gives a write its access gate, offline toast, progress and refusal message. */
+export function useWrite<Input = void, Output = void>(
+  needs: Capability,
+  write: (input: Input) => Promise<Output>,
+  { reason, refresh = [], done, onDone, onProblem }: WriteOptions<Input, Output> = {},
+) {
+  const [isBusy, setIsBusy] = useState(false);
+  const isRunning = useRef(false);
+  const isOffline = useConnection((connection) => connection === 'offline');
+
+  /** Whether the write could go ahead. Ask before opening the sheet or form that leads to it. */
+  async function allow(): Promise<boolean> {
+    if (useConnection.getState() !== 'offline') return requireAccess(needs, reason);
+    toast(explain({ reason: 'offline' }), 'error');
+    return false;
+  }
+
+  /** Never throws: it tells whether the write was done. */
+  async function run(input: Input): Promise<boolean> {
+    if (isRunning.current) return false;
+    isRunning.current = true;
+    try {
+      if (!(await allow())) return false;
+      setIsBusy(true);
+      // A refusal often means that the screen was out of date, so it refreshes too.
+      const output = await write(input).finally(() => {
+        refresh.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+      });
+      if (done) toast(done);
+      await onDone?.(output, input);
+      return true;
+    } catch (error) {
+      const problem = problemOf(error);
+      if (STANDING_CHANGED.includes(problem.reason))
+        void queryClient.invalidateQueries({ queryKey: ['session'] });
+      haptic('error');
+      if (!onProblem?.(problem, input)) toast(explain(problem), 'error');
+      return false;
+    } finally {
+      isRunning.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return { run, allow, isBusy, isOffline };
+}
+
+/** A write that is one callable. Its contract says who may make it. */
+export function useCall<Name extends CallName>(
+  name: Name,
+  options?: WriteOptions<CallInput<Name>, CallOutput<Name>>,
+) {
+  return useWrite(
+    calls[name].needs,
+    (input: CallInput<Name>) => callFunction(name, input),
+    options,
+  );
+}

@@ -1,0 +1,3 @@
+import type { assistants as spanish } from '../es/assistants';
+
+export const assistants: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { blog as spanish } from '../es/blog';
+
+export const blog: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { comments as spanish } from '../es/comments';
+
+export const comments: typeof spanish = {};

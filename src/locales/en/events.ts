@@ -1,0 +1,3 @@
+import type { events as spanish } from '../es/events';
+
+export const events: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { files as spanish } from '../es/files';
+
+export const files: typeof spanish = {};

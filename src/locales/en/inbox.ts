@@ -1,0 +1,3 @@
+import type { inbox as spanish } from '../es/inbox';
+
+export const inbox: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { lottery as spanish } from '../es/lottery';
+
+export const lottery: typeof spanish = {};

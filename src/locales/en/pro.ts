@@ -1,0 +1,3 @@
+import type { pro as spanish } from '../es/pro';
+
+export const pro: typeof spanish = {};

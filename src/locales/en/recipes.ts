@@ -1,0 +1,3 @@
+import type { recipes as spanish } from '../es/recipes';
+
+export const recipes: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { services as spanish } from '../es/services';
+
+export const services: typeof spanish = {};

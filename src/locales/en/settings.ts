@@ -1,0 +1,3 @@
+import type { settings as spanish } from '../es/settings';
+
+export const settings: typeof spanish = {};

@@ -1,0 +1,47 @@
+import { account } from './account';
+import { activists } from './activists';
+import { assistants } from './assistants';
+import { blog } from './blog';
+import { business } from './business';
+import { campaigns } from './campaigns';
+import { cases } from './cases';
+import { comments } from './comments';
+import { common } from './common';
+import { events } from './events';
+import { files } from './files';
+import { inbox } from './inbox';
+import { lottery } from './lottery';
+import { migration } from './migration';
+import { moderation } from './moderation';
+import { news } from './news';
+import { pro } from './pro';
+import { rates } from './rates';
+import { recipes } from './recipes';
+import { services } from './services';
+import { settings } from './settings';
+import { tools } from './tools';
+
+export const es = {
+  account,
+  activists,
+  assistants,
+  blog,
+  business,
+  campaigns,
+  cases,
+  comments,
+  common,
+  events,
+  files,
+  inbox,
+  lottery,
+  migration,
+  moderation,
+  news,
+  pro,
+  rates,
+  recipes,
+  services,
+  settings,
+  tools,
+};

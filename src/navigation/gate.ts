@@ -1,0 +1,30 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { accessRefusal, type Capability } from '@domain/access/table';
+import { explain } from '@/locales';
+import { toast } from '@/services/feedback';
+import { useSession } from '@/state/session';
+import type { RootParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+/** Opens a screen and waits until it is closed, however that happens. */
+function visit(name: 'SignIn' | 'Upgrade', reason?: string): Promise<void> {
+  return new Promise((resolve) => {
+    navigationRef.navigate(name, { reason });
+    const stop = navigationRef.addListener('state', () => {
+      if (navigationRef.getRootState()?.routes.some((route) => route.name === name)) return;
+      stop();
+      resolve();
+    });
+  });
+}
+
+/** Leads through sign-in and the upgrade as needed, and tells whether the person may now go on. */
+export async function requireAccess(capability: Capability, reason?: string): Promise<boolean> {
+  const refusal = () => accessRefusal(useSession.getState().account, capability, Date.now());
+  if (refusal() === 'signInRequired') await visit('SignIn', reason);
+  if (refusal() === 'proRequired') await visit('Upgrade', reason);
+  const left = refusal();
+  if (left === 'suspended' || left === 'notAllowed') toast(explain({ reason: left }), 'error');
+  return left === null;
+}

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type AssistantsParams = Record<never, never>;
+
+export const assistantsRoutes: Routes<AssistantsParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type BlogParams = Record<never, never>;
+
+export const blogRoutes: Routes<BlogParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type CasesParams = Record<never, never>;
+
+export const casesRoutes: Routes<CasesParams> = {};

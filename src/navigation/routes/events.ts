@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type EventsParams = Record<never, never>;
+
+export const eventsRoutes: Routes<EventsParams> = {};

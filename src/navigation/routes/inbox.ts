@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type InboxParams = Record<never, never>;
+
+export const inboxRoutes: Routes<InboxParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type MigrationParams = Record<never, never>;
+
+export const migrationRoutes: Routes<MigrationParams> = {};

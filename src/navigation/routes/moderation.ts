@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type ModerationParams = Record<never, never>;
+
+export const moderationRoutes: Routes<ModerationParams> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type RatesParams = Record<never, never>;
+
+export const ratesRoutes: Routes<RatesParams> = {};

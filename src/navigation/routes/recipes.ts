@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type RecipesParams = Record<never, never>;
+
+export const recipesRoutes: Routes<RecipesParams> = {};

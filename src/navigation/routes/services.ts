@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type ServicesParams = Record<never, never>;
+
+export const servicesRoutes: Routes<ServicesParams> = {};

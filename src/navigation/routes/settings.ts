@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type SettingsParams = Record<never, never>;
+
+export const settingsRoutes: Routes<SettingsParams> = {};

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ToolsScreen() {
+  return <Screen title="Orillas" header="large" />;
+}

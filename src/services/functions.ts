@@ -1,0 +1,14 @@
+import { httpsCallable } from 'firebase/functions';
+import type { CallInput, CallName, CallOutput } from '@domain/api/calls';
+import { SECOND } from '@domain/common/time';
+import { functions } from './firebase';
+import { reach } from './transport';
+
+export async function callFunction<Name extends CallName>(
+  name: Name,
+  input: CallInput<Name>,
+  timeout = 40 * SECOND,
+): Promise<CallOutput<Name>> {
+  const call = httpsCallable<CallInput<Name>, CallOutput<Name>>(functions, name, { timeout });
+  return (await reach(call(input), timeout)).data;
+}

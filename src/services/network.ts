@@ -1,0 +1,7 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export function watchNetwork(onChange: (isConnected: boolean) => void): () => void {
+  // Its own probe would call a Google address all day on a metered line.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+}

@@ -1,0 +1,8 @@
+export function watchNetwork(onChange: (isConnected: boolean) => void): () => void {
+  const listening = new AbortController();
+  const report = () => onChange(navigator.onLine);
+  window.addEventListener('online', report, { signal: listening.signal });
+  window.addEventListener('offline', report, { signal: listening.signal });
+  report();
+  return () => listening.abort();
+}

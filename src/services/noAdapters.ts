@@ -1,0 +1,3 @@
+import type { AppAdapters } from './adapters';
+
+export const adapters: AppAdapters = {};

@@ -1,0 +1,46 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import type { Account } from '@domain/account/account';
+import { useSession } from '@/state/session';
+import { forgetPersonalReads } from './cache';
+import { readDoc } from './database';
+import { auth } from './firebase';
+import { forgetSharedFiles } from './shareFile';
+import { wipePrivateStorage } from './storage';
+import { reach } from './transport';
+
+/** Reads the signed-in person's account again. Call it after anything that changes it. */
+export async function refreshAccount(): Promise<Account | null> {
+  await auth.authStateReady();
+  const user = auth.currentUser;
+  if (!user) return null;
+  const account = await readDoc<Account>(`users/${user.uid}`);
+  const { claims } = await reach(user.getIdTokenResult());
+  if (account && claims.role !== account.role) await reach(user.getIdToken(true));
+  if (auth.currentUser?.uid === user.uid) useSession.setState({ uid: user.uid, account });
+  return account;
+}
+
+async function forgetPerson(): Promise<void> {
+  await Promise.all([wipePrivateStorage(), forgetPersonalReads()]);
+  forgetSharedFiles();
+}
+
+export function watchSession(): () => void {
+  return onAuthStateChanged(auth, async (user) => {
+    const known = useSession.getState().uid;
+    if (known && known !== user?.uid) await forgetPerson();
+    if (user) useSession.setState({ uid: user.uid });
+  });
+}
+
+export async function endSession(): Promise<void> {
+  await signOut(auth);
+  await forgetPerson();
+}
+
+/** The header with which a plain HTTPS function knows who is calling. */
+export async function authorization(): Promise<Record<string, string>> {
+  await auth.authStateReady();
+  const token = await auth.currentUser?.getIdToken();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}

@@ -1,0 +1,15 @@
+import type { Language } from '@domain/common/language';
+import type { Scheme } from '@/constants/colors';
+import { createStoredState } from '@/services/storage';
+
+export interface Preferences {
+  language: Language | 'system';
+  theme: Scheme | 'system';
+  dataSaver: boolean;
+}
+
+export const usePreferences = createStoredState<Preferences>('device', 'preferences', {
+  language: 'es',
+  theme: 'system',
+  dataSaver: false,
+});

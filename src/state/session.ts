@@ -1,0 +1,14 @@
+import type { Account } from '@domain/account/account';
+import { createStoredState } from '@/services/storage';
+
+interface Session {
+  uid: string | null;
+  /** Null for a guest, and until a first sign-in is finished. */
+  account: Account | null;
+}
+
+/** Stored, so the app knows who is here before the network answers. */
+export const useSession = createStoredState<Session>('private', 'session', {
+  uid: null,
+  account: null,
+});

@@ -1,0 +1,61 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => {
+  const { View } = require('react-native');
+  return { __esModule: true, default: View, WebView: View };
+});
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '') }));
+// FlashList draws nothing until it is measured, and nothing is measured here.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `orillas:/${path}`,
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+}));
+
+jest.mock('@adapters/app', () => ({
+  adapters: {
+    settings: {
+      firebaseApiKey: 'test',
+      firebaseProjectId: 'demo-orillas',
+      functionsUrl: 'http://127.0.0.1',
+      contactEmail: 'hola@example.org',
+    },
+  },
+}));
+jest.mock('@/services/firebase', () => ({}));
+jest.mock('@/services/database', () => require('./fakeBackEnd').database);
+jest.mock('@/services/functions', () => require('./fakeBackEnd').functions);
+jest.mock('@/services/session', () => require('./fakeBackEnd').session);
+jest.mock('@/services/shareFile', () => ({
+  shareFile: jest.fn(async () => {}),
+  forgetSharedFiles: jest.fn(),
+}));
