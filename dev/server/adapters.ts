@@ -9,5 +9,16 @@ export const adapters: ServerAdapters = {
       await mailbox.sendMail({ from: 'Orillas <hola@example.org>', ...mail });
     },
   },
+  push: {
+    async send(tokens, message) {
+      const response = await fetch(`http://${LOOPBACK}:${ports.standIns}/push`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ tokens, message }),
+      });
+      if (!response.ok) throw new Error(`The local push relay answered ${response.status}.`);
+      return { gone: [] };
+    },
+  },
   privateSourceAddresses: [LOOPBACK],
 };

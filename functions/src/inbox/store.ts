@@ -1,7 +1,6 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Language } from '@domain/common/language';
 import type { Notice } from '@domain/inbox/notice';
-import { db } from '../platform/firebase';
+import { collection } from '../platform/firebase';
 
 /** inboxes/{uid}. It tells what a person signed, so no client reads it. */
 export interface Inbox {
@@ -26,8 +25,8 @@ export interface StoredNotice {
   push?: { after: string | null; done: boolean; leaseUntil: number };
 }
 
-export const inboxes = db.collection('inboxes') as CollectionReference<Inbox>;
-export const notices = db.collection('notices') as CollectionReference<StoredNotice>;
+export const inboxes = collection<Inbox>('inboxes');
+export const notices = collection<StoredNotice>('notices');
 
 const PERSONAL = 'member:';
 
