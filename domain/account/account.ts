@@ -47,3 +47,9 @@ export const profileForm = z.object({
   bio: paragraphs(0, BIO_MAX),
   avatarId: fileId.nullable(),
 });
+
+/** Whether an edit puts something new before others. A suspended member may only take away. */
+export function publishesMore(before: Profile, after: Profile): boolean {
+  const fields = ['displayName', 'bio', 'avatarId'] as const;
+  return fields.some((field) => after[field] && after[field] !== before[field]);
+}

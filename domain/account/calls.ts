@@ -29,7 +29,7 @@ export const accountCalls = {
   }),
   redeemSignInCode: contract({
     needs: 'read',
-    input: z.object({ email, code: signInCode }),
+    input: z.object({ email, code: signInCode, requestId }),
     output: reply<{ link: string }>(),
     limit: TRIES_FOR_ONE_CALLER,
   }),

@@ -1,4 +1,5 @@
 import { CODE_MINUTES } from '@domain/account/signIn';
+import { html } from '@domain/common/html';
 import type { Language, Localized } from '@domain/common/language';
 
 // The code stays out of the subject, which a locked phone shows to whoever holds it.
@@ -15,8 +16,14 @@ const WORDING: Localized<{ subject: string; lead: string; advice: string }> = {
   },
 };
 
-/** Plain text, with no picture or link that would tell anyone that it was opened. */
+/** It has no picture or link that would tell anyone that it was opened. */
 export function codeMail(code: string, language: Language) {
   const { subject, lead, advice } = WORDING[language];
-  return { subject, text: `${lead}\n\n${code}\n\n${advice}\n` };
+  const page = html`<div style="font:16px/1.5 sans-serif;max-width:440px">
+    <p style="font:700 24px Georgia,serif">Orillas</p>
+    <p>${lead}</p>
+    <p style="font:700 36px monospace;letter-spacing:6px">${code}</p>
+    <p>${advice}</p>
+  </div>`;
+  return { subject, text: `${lead}\n\n${code}\n\n${advice}\n`, html: page.markup };
 }

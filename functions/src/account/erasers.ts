@@ -25,10 +25,11 @@ export const erasers = [
   eraseComments,
   eraseEvents,
   eraseFiles,
-  eraseInbox,
   eraseMigration,
   eraseModeration,
   eraseNews,
   erasePro,
   eraseServices,
+  // Last, because the others may write to the inbox as they go.
+  eraseInbox,
 ];

@@ -1,0 +1,63 @@
+import { accessRefusal } from '@domain/access/table';
+import { publishesMore, type Profile } from '@domain/account/account';
+import { LEGAL_VERSION } from '@domain/account/legal';
+import { Refusal } from '@domain/api/problem';
+import { claimFile, deleteFile, setFilePublic } from '../files/claims';
+import { screenText } from '../moderation/screenText';
+import { callable } from '../platform/callable';
+import { accounts } from '../platform/caller';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { syncRoleClaim } from '../platform/roleClaim';
+import { findRecord } from './signInRecords';
+import { deletions, profiles } from './store';
+
+export const createAccount = callable(
+  'createAccount',
+  async ({ displayName, country }, { token, now }) => {
+    if (!token) throw new Refusal('signInRequired');
+    const { uid, email } = token;
+    if (!email || !token.email_verified) throw new Refusal('emailUnverified');
+    await screenText({ displayName }, { maxLinks: 0 });
+
+    await db.runTransaction(async (transaction) => {
+      if ((await transaction.get(accounts.doc(uid))).exists) return;
+      // A token from before a deletion must not bring the account back.
+      const isBeingDeleted = (await transaction.get(deletions.doc(uid))).exists;
+      if (isBeingDeleted || !(await findRecord(uid))) throw new Refusal('signInRequired');
+      transaction.create(accounts.doc(uid), {
+        email: email.toLowerCase(),
+        displayName,
+        country,
+        role: 'member',
+        proUntil: null,
+        suspendedUntil: null,
+        createdAt: now,
+        termsVersion: LEGAL_VERSION,
+      });
+      transaction.set(profiles.doc(uid), { displayName, bio: '', avatarId: null });
+    });
+    await syncRoleClaim(uid);
+  },
+);
+
+export const updateProfile = callable(
+  'updateProfile',
+  async ({ displayName, country, bio, avatarId }, { uid, account, now }) => {
+    await screenText({ displayName }, { maxLinks: 0 });
+    await screenText({ bio }, { maxLinks: 2 });
+    const profile: Profile = { displayName, bio, avatarId };
+
+    await db.runTransaction(async (transaction) => {
+      const before = dataOrRefuse(await transaction.get(profiles.doc(uid)));
+      const refusal = publishesMore(before, profile) && accessRefusal(account, 'participate', now);
+      if (refusal) throw new Refusal(refusal);
+      if (avatarId !== before.avatarId) {
+        await claimFile(transaction, avatarId, { ownerId: uid, purpose: 'avatar' });
+        setFilePublic(transaction, avatarId, true);
+        deleteFile(transaction, before.avatarId);
+      }
+      transaction.set(profiles.doc(uid), profile, { merge: true });
+      transaction.update(accounts.doc(uid), { displayName, country });
+    });
+  },
+);
