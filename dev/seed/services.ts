@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
+import type { RequestContent } from '@domain/services/forms';
+import type { RequestStatus } from '@domain/services/request';
+import { saveUpload } from '@server/files/uploads';
+import { setRequestStatus, submitRequest } from '@server/services';
+import { invoke } from '../invoke';
+import { logins } from '../logins';
+
+type Login = (typeof logins)[keyof typeof logins];
+
+async function samplePdf({ uid }: Login, name: string, now: number) {
+  const pages = new PdfDocument().text('Documento de muestra. No es de ninguna persona real.');
+  pages.end();
+  const bytes = await buffer(pages);
+  return (
+    await saveUpload({
+      ownerId: uid,
+      purpose: 'attachment',
+      uploadId: randomUUID(),
+      bytes,
+      name,
+      now,
+    })
+  ).id;
+}
+
+async function submit(person: Login, content: RequestContent, fileIds: string[] = []) {
+  const requestId = randomUUID();
+  await invoke(submitRequest, { requestId, content, fileIds }, person);
+  return requestId;
+}
+
+const move = (requestId: string, status: RequestStatus, message: string) =>
+  invoke(
+    setRequestStatus,
+    { requestId, status, message, changeId: randomUUID() },
+    logins.moderator,
+  );
+
+export async function seed(now: number) {
+  const translation = await submit(
+    logins.member,
+    {
+      type: 'documents',
+      formData: {
+        task: 'translation',
+        details: 'Necesito traducir al inglés la inscripción de nacimiento de mi mamá.',
+        deadline: null,
+        fullName: 'Marisol Muestra Ríos',
+        phone: null,
+      },
+    },
+    [await samplePdf(logins.member, 'Inscripción de nacimiento.pdf', now)],
+  );
+  await move(translation, 'inReview', 'Ya estamos revisando tu documento.');
+  await move(translation, 'needsInfo', 'No se lee bien el cuño. ¿Nos mandas una foto del reverso?');
+
+  await submit(
+    logins.pro,
+    {
+      type: 'taxes',
+      formData: {
+        taxYear: String(new Date(now).getUTCFullYear() - 1),
+        incomeKind: 'selfEmployed',
+        household: 'singleWithDependents',
+        fullName: 'Dayana Muestra León',
+        phone: '+13055550142',
+      },
+    },
+    [await samplePdf(logins.pro, 'Ingresos de la cafetería.pdf', now)],
+  );
+}
