@@ -1,0 +1,172 @@
+import { state } from './state';
+
+export const SOUTH = [
+  state('FL', { es: 'Florida', en: 'Florida' }, [
+    {
+      name: 'Miami',
+      street: 'One Riverview Square, 333 S. Miami Avenue, Suite 700',
+      city: 'Miami',
+      zip: '33130',
+      phone: { number: '305-789-4221', from: 'official' },
+      hours: { opens: '08:00', closes: '16:30', from: 'official' },
+      page: 'miami-immigration-court',
+    },
+    {
+      name: 'Miami Krome (Detained)',
+      street: 'Krome North Processing Center, 18201 SW 12th Street',
+      city: 'Miami',
+      zip: '33194',
+      phone: { number: '786-422-8700', from: 'oldList' },
+      page: 'miami-krome-immigration-court',
+    },
+    {
+      name: 'Orlando',
+      street: '500 N. Orange Avenue, Suite 1100',
+      city: 'Orlando',
+      zip: '32801',
+      phone: { number: '407-244-8900', from: 'thirdParty' },
+      hours: { opens: '08:00', closes: '16:30', from: 'thirdParty' },
+      page: 'orlando-immigration-court',
+    },
+  ]),
+  state('GA', { es: 'Georgia', en: 'Georgia' }, [
+    {
+      name: 'Atlanta - Ted Turner Drive',
+      street: '180 Ted Turner Drive, SW, Suite 241',
+      city: 'Atlanta',
+      zip: '30303',
+      phone: { number: '404-331-0907', from: 'oldList' },
+      page: 'atlanta-ted-turner-drive',
+    },
+    {
+      name: 'Atlanta - W. Peachtree Street',
+      street: '401 W. Peachtree Street, Suite 2600',
+      city: 'Atlanta',
+      zip: '30308',
+      phone: { number: '404-554-9400', from: 'oldList' },
+      page: 'atlanta-w-peachtree-street',
+    },
+    {
+      name: 'Stewart',
+      street: '146 CCA Road, PO Box 248',
+      city: 'Lumpkin',
+      zip: '31815',
+      phone: { number: '229-838-1320', from: 'oldList' },
+      page: 'lumpkin-immigration-court',
+    },
+  ]),
+  state('KY', { es: 'Kentucky', en: 'Kentucky' }, [
+    {
+      name: 'Louisville',
+      kind: 'hearingLocation',
+      city: 'Louisville',
+      page: 'memphis-immigration-court',
+      note: {
+        es: 'Depende de la corte de Memphis, y el directorio oficial no da su dirección.',
+        en: 'The Memphis court runs it, and the official directory gives no address.',
+      },
+    },
+  ]),
+  state('LA', { es: 'Luisiana', en: 'Louisiana' }, [
+    {
+      name: 'Baton Rouge',
+      street: '451 Florida Street, Suite 500',
+      city: 'Baton Rouge',
+      hours: { opens: '08:00', closes: '16:30', from: 'thirdParty' },
+      note: {
+        es: 'Sin confirmar: la prensa anunció su apertura para el 20 de octubre de 2025, pero no aparece en nuestra copia del directorio oficial. La dirección viene de esa noticia.',
+        en: 'Unconfirmed: the press announced its opening for October 20, 2025, but it is not in our copy of the official directory. The address comes from that report.',
+      },
+    },
+    {
+      name: 'LaSalle',
+      street: '830 Pine Hill Road, P.O. Box 2179',
+      city: 'Jena',
+      zip: '71342',
+      phone: { number: '318-335-6880', from: 'oldList' },
+      page: 'lasalle-immigration-court',
+    },
+    {
+      name: 'New Orleans',
+      street: 'One Canal Place, 365 Canal Street, Suite 500',
+      city: 'New Orleans',
+      zip: '70130',
+      phone: { number: '504-589-3992', from: 'oldList' },
+      page: 'new-orleans-immigration-court',
+    },
+    {
+      name: 'Oakdale',
+      street: '1900 E. Whatley Road',
+      city: 'Oakdale',
+      zip: '71463',
+      phone: { number: '318-335-0365', from: 'oldList' },
+      page: 'oakdale-immigration-court',
+    },
+  ]),
+  state('NC', { es: 'Carolina del Norte', en: 'North Carolina' }, [
+    {
+      name: 'Charlotte',
+      street: '5701 Executive Center Drive, Suite 400',
+      city: 'Charlotte',
+      zip: '28212',
+      phone: { number: '704-817-6140', from: 'oldList' },
+      page: 'charlotte-immigration-court',
+    },
+  ]),
+  state('PR', { es: 'Puerto Rico', en: 'Puerto Rico' }, [
+    {
+      name: 'Guaynabo (San Juan)',
+      street: '#7 Tabonuco Street, Room 401',
+      city: 'Guaynabo',
+      zip: '00968-4605',
+      phone: { number: '787-749-4386', from: 'oldList' },
+      page: 'guaynabo-puerto-rico-immigration-court',
+    },
+  ]),
+  state('TN', { es: 'Tennessee', en: 'Tennessee' }, [
+    {
+      name: 'Memphis',
+      street: 'Brinkley Plaza - 80 Monroe Avenue, Suite 501',
+      city: 'Memphis',
+      zip: '38103',
+      phone: { number: '901-528-5883', from: 'oldList' },
+      page: 'memphis-immigration-court',
+      note: {
+        es: 'También lleva la sala de Louisville. Otra lista la sitúa en Lower Level, Suite G-10. Guíate por tu citación.',
+        en: 'It also runs the Louisville hearing location. Another list puts it at Lower Level, Suite G-10. Go by your notice.',
+      },
+    },
+  ]),
+  state('VA', { es: 'Virginia', en: 'Virginia' }, [
+    {
+      name: 'Annandale',
+      street: '7619 Little River Turnpike, Suite 400',
+      city: 'Annandale',
+      zip: '22003',
+      page: 'annandale-immigration-court',
+    },
+    {
+      name: 'Falls Church',
+      kind: 'adjudicationCenter',
+      street: '5107 Leesburg Pike',
+      city: 'Falls Church',
+      zip: '22041',
+      phone: { number: '703-756-8002', from: 'oldList' },
+    },
+    {
+      name: 'Richmond',
+      kind: 'adjudicationCenter',
+      street: '10 S. 6th Street',
+      city: 'Richmond',
+      zip: '23219',
+      phone: { number: '804-343-2900', from: 'oldList' },
+    },
+    {
+      name: 'Sterling',
+      street: '21400 Ridgetop Circle, Suite 200',
+      city: 'Sterling',
+      zip: '20166',
+      page: 'sterling-immigration-court',
+    },
+  ]),
+].flat();

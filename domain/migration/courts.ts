@@ -1,0 +1,44 @@
+import type { Localized } from '../common/language';
+import { matchesSearch } from '../common/text';
+
+/** Where a detail was read. Only the court's own page confirms it. */
+export type Provenance = 'official' | 'thirdParty' | 'oldList';
+
+export interface Court {
+  id: string;
+  name: string;
+  kind: 'court' | 'hearingLocation' | 'adjudicationCenter';
+  state: string;
+  stateName: Localized;
+  city: string;
+  street?: string;
+  zip?: string;
+  phone?: { number: string; from: Provenance };
+  /** Monday to Friday, in the court's own time. */
+  hours?: { opens: string; closes: string; from: Provenance };
+  page?: string;
+  note?: Localized;
+}
+
+export function courtAddress({ street, city, state, zip }: Court): string | null {
+  return street ? `${street}, ${city}, ${state} ${zip ?? ''}`.trim() : null;
+}
+
+// People search for "corte de inmigración de Miami", and every entry is one.
+const GENERIC_WORDS =
+  /\b(cortes?|courts?|tribunal(es)?|i[mn]migraci[oó]n|immigration|de|en|in|la|of|the)\b/gi;
+
+export function findCourts(
+  courts: readonly Court[],
+  state: string | null,
+  search: string,
+): Court[] {
+  const wanted = search.replace(GENERIC_WORDS, ' ');
+  return courts.filter(
+    (court) => (!state || court.state === state) && matchesSearch(searchable(court), wanted),
+  );
+}
+
+function searchable({ name, street, city, state, stateName, zip, note }: Court): string {
+  return [name, street, city, state, stateName.es, stateName.en, zip, note?.en].join(' ');
+}

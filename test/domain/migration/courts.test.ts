@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+import { COURTS } from '@content/courts';
+import { courtAddress, findCourts } from '@domain/migration/courts';
+
+const ids = (state: string | null, search: string) =>
+  findCourts(COURTS, state, search).map(({ id }) => id);
+const court = (id: string) => COURTS.find((entry) => entry.id === id)!;
+
+test('the directory holds 75 courts, each with its own id', () => {
+  expect(new Set(ids(null, '')).size).toBe(75);
+});
+
+test('only details read on a court’s own page count as confirmed', () => {
+  const confirmed = COURTS.filter(
+    ({ phone, hours }) => phone?.from === 'official' || hours?.from === 'official',
+  );
+  expect(confirmed.map(({ id }) => id)).toEqual(['miami']);
+});
+
+test('phones can be dialled and pages are on justice.gov', () => {
+  for (const { phone, page } of COURTS) {
+    if (phone) expect(phone.number).toMatch(/^\d{3}-\d{3}-\d{4}$/);
+    if (page) expect(page).toMatch(/^https:\/\/www\.justice\.gov\/eoir\/[a-z0-9-]+$/);
+  }
+});
+
+test('a state and a search narrow each other', () => {
+  expect(ids('FL', '')).toEqual(['miami', 'miami-krome-detained', 'orlando']);
+  expect(ids('FL', 'krome')).toEqual(['miami-krome-detained']);
+  expect(ids('TX', 'krome')).toEqual([]);
+});
+
+test.each([
+  ['Corte de inmigración de ORLANDO', 'orlando'],
+  ['pensilvania', 'philadelphia'],
+  ['33130', 'miami'],
+  ['las vegas', 'las-vegas'],
+  ['san francisco', 'concord'],
+])('"%s" finds %s', (search, id) => {
+  expect(ids(null, search)).toEqual([id]);
+});
+
+test('an address is given only as far as it is known', () => {
+  expect(courtAddress(court('orlando'))).toBe(
+    '500 N. Orange Avenue, Suite 1100, Orlando, FL 32801',
+  );
+  expect(courtAddress(court('baton-rouge'))).toMatch(/Baton Rouge, LA$/);
+  expect(courtAddress(court('louisville'))).toBeNull();
+});
