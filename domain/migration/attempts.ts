@@ -15,6 +15,8 @@ export interface QuizAttempt extends TestChoice {
 
 export const ATTEMPTS_A_CALL = 50;
 
+export const attemptsPath = (uid: string) => `users/${uid}/quizAttempts`;
+
 export const finishedTest = z
   .object({
     id: requestId,

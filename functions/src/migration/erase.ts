@@ -1,1 +1,6 @@
-export async function eraseMigration(_uid: string): Promise<void> {}
+import { deleteAll } from '../platform/paging';
+import { attemptsOf } from './attempts';
+
+export function eraseMigration(uid: string): Promise<void> {
+  return deleteAll(attemptsOf(uid));
+}

@@ -1,1 +1,1 @@
-export {};
+export { saveQuizAttempts } from './attempts';

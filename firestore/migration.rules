@@ -1,0 +1,3 @@
+match /users/{uid}/quizAttempts/{attemptId} {
+  allow read: if isOwner(uid);
+}
