@@ -1,7 +1,6 @@
-import type { Day } from '../common/time';
-
-/** Where a legal fact can be checked, and the last day on which it is known to have held. */
+/** Where a legal fact can be checked, and when it is last known to have held. */
 export interface Source {
   url: string;
-  asOf: Day;
+  /** YYYY-MM-DD, or YYYY-MM where only the month is known. */
+  asOf: string;
 }
