@@ -26,10 +26,10 @@ function typeNamedBy(extension: string): AttachmentType | undefined {
 }
 
 /** What can be told from name and size alone, before any data is spent on the upload. */
-export function attachmentProblem(name: string, bytes: number): Problem | null {
+export function attachmentProblem(name: string, bytes: number | undefined): Problem | null {
   const { extension } = splitName(name);
   if (extension && !typeNamedBy(extension)) return { reason: 'fileWrongType' };
-  return fileSizeProblem(bytes);
+  return bytes === undefined ? null : fileSizeProblem(bytes);
 }
 
 /** Some phones' pickers give names with no extension, and those claim nothing. */

@@ -8,6 +8,7 @@ export type FilesReason =
   | 'fileWrongType'
   | 'fileRenamed'
   | 'fileMissing'
+  | 'photosUnavailable'
   | 'pictureUnreadable'
   | 'pictureTooLarge';
 

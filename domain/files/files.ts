@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { RateLimit } from '../api/contract';
 import type { Problem } from '../api/problem';
 import { requestId } from '../common/schemas';
-import { DAY } from '../common/time';
+import { DAY, MINUTE } from '../common/time';
 
 const PICTURE_PURPOSES = ['cover', 'avatar', 'logo'] as const;
 export type PicturePurpose = (typeof PICTURE_PURPOSES)[number];
@@ -28,6 +28,8 @@ export const PICTURE_FRAMES: Record<PicturePurpose, Record<PictureSize, Frame>> 
 
 export const MEGABYTE = 1024 * 1024;
 export const FILE_MEGABYTES_MAX = 10;
+/** The largest file takes this long on a slow line. */
+export const LONGEST_TRANSFER = 30 * MINUTE;
 export const UPLOAD_LIMIT: RateLimit = { max: 80, per: DAY };
 /** Long enough for a draft that holds an upload to be finished. */
 export const UNCLAIMED_LIFE = 30 * DAY;

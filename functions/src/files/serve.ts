@@ -1,5 +1,6 @@
 import { Refusal } from '@domain/api/problem';
-import { fileId, PICTURE_SIZES } from '@domain/files/files';
+import { SECOND } from '@domain/common/time';
+import { fileId, LONGEST_TRANSFER, PICTURE_SIZES } from '@domain/files/files';
 import { logDecision } from '../moderation/log';
 import type { Caller, Member } from '../platform/caller';
 import { endpoint, lastSegment } from '../platform/endpoint';
@@ -26,7 +27,12 @@ async function logOpening(id: string, staff: Member): Promise<void> {
 
 /** GET file/{id}?size=. What is private gets the same answer as what never existed. */
 export const file = endpoint(
-  { methods: ['GET', 'HEAD'], needs: 'read', memory: '1GiB' },
+  {
+    methods: ['GET', 'HEAD'],
+    needs: 'read',
+    memory: '1GiB',
+    timeoutSeconds: LONGEST_TRANSFER / SECOND,
+  },
   async (request, response, caller) => {
     response.set({ 'Cache-Control': 'private, no-store', 'Content-Security-Policy': 'sandbox' });
     const id = fileId.safeParse(lastSegment(request)).data;

@@ -1,3 +1,20 @@
 import type { files as spanish } from '../es/files';
 
-export const files: typeof spanish = {};
+export const files: typeof spanish = {
+  choosePhoto: 'Choose a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
+  uploading: 'Uploading: {{percent}}',
+  waitForPhoto: 'Wait for the photo to finish uploading.',
+  problems: {
+    fileEmpty: 'The file is empty. Choose another.',
+    fileTooLarge: 'It is over {{max}} MB. Shrink it or split it into parts.',
+    fileWrongType: 'It is not a PDF, JPG or PNG. Renaming it is not enough.',
+    fileRenamed: 'Its content is not the type that its name says. Choose the original file.',
+    fileMissing: 'A file that you uploaded is gone. Remove it and choose it again.',
+    photosUnavailable:
+      'We could not open that photo. Check the photo permission in your phone’s settings, or go on without it.',
+    pictureUnreadable: 'We could not read that picture. Try a JPG or PNG photo.',
+    pictureTooLarge: 'The picture has too many pixels. Choose a smaller one.',
+  },
+};
