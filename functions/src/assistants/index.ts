@@ -1,1 +1,2 @@
-export {};
+export { correctGuide, correctGuideLink } from './corrections';
+export { assistantAllowance, assistantReply } from './replies';
