@@ -3,7 +3,7 @@ import { parseCount } from '../common/numbers';
 export const AMOUNT_MAX = 1_000_000_000;
 
 export type Side = 'foreign' | 'cup';
-export type AmountProblem = 'notAmount' | 'amountTooBig';
+type AmountProblem = 'notAmount' | 'amountTooBig';
 
 /**
  * Money as it is typed on either shore: "1.500", "1,500.50", "1500,5", "$20" or "5 mil".
@@ -18,15 +18,15 @@ export function parseAmount(typed: string): number | null {
   return Number(`${integer.replace(/\D/g, '')}.${fraction}`);
 }
 
-/** What the amount typed on one side is worth on the other, or null when nothing is typed. */
+/** What the amount typed on one side is worth on the other. An empty field is no problem. */
 export function convert(
   typed: string,
   side: Side,
   cupPerUnit: number,
-): { amount: number; worth: number } | { problem: AmountProblem } | null {
-  if (typed.trim() === '') return null;
+): { worth?: number; problem?: AmountProblem } {
+  if (typed.trim() === '') return {};
   const amount = parseAmount(typed);
   if (amount === null) return { problem: 'notAmount' };
   if (amount > AMOUNT_MAX) return { problem: 'amountTooBig' };
-  return { amount, worth: side === 'foreign' ? amount * cupPerUnit : amount / cupPerUnit };
+  return { worth: side === 'foreign' ? amount * cupPerUnit : amount / cupPerUnit };
 }

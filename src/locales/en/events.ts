@@ -1,3 +1,45 @@
 import type { events as spanish } from '../es/events';
 
-export const events: typeof spanish = {};
+export const events: typeof spanish = {
+  title: 'Events',
+  upcoming: { name: 'Upcoming', empty: 'No upcoming events', elsewhere: 'See recent ones' },
+  recent: { name: 'Recent', empty: 'No recent events', elsewhere: 'See upcoming ones' },
+  categories: {
+    all: 'All',
+    migration: 'Migration',
+    economy: 'Economy',
+    social: 'Community',
+    culture: 'Culture',
+    politics: 'Politics',
+  },
+  sources: { federalRegister: 'US Federal Register notice', uscis: 'USCIS notice' },
+  sample: 'sample data',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  none: 'Community gatherings and official notices that affect Cubans show here.',
+  noneInCategory: 'There is nothing in this category for now.',
+  allCategories: 'See all categories',
+  add: 'Add event',
+  edit: 'Edit event',
+  form: {
+    title: 'Title',
+    day: 'Date',
+    category: 'Category',
+    place: 'Place and time',
+    url: 'Link',
+    urlHint: 'The page that has the details.',
+    publish: 'Publish',
+    saved: 'Event saved',
+  },
+  removal: {
+    action: 'Delete event',
+    title: 'Delete this event?',
+    message: 'Nobody will see it in Orillas again. This cannot be undone.',
+    done: 'Event deleted',
+  },
+  decisions: { added: 'Event added', edited: 'Event edited', removed: 'Event deleted' },
+  problems: {
+    eventDayOutOfRange: 'Check the year: it can be from a year ago to two years ahead.',
+    eventRemoved: 'This event has already been deleted.',
+  },
+};

@@ -1,3 +1,40 @@
 import type { rates as spanish } from '../es/rates';
 
-export const rates: typeof spanish = {};
+export const rates: typeof spanish = {
+  title: 'Exchange rates',
+  informal: 'Informal market',
+  byElToque: 'from elTOQUE',
+  sample: 'sample data',
+  price: '{{currency}} at {{cup}} CUP',
+  rose: 'up {{percent}}',
+  fell: 'down {{percent}}',
+  noFigure: 'No figure',
+  updated: 'Updated {{when}}',
+  sinceYesterday: 'change since yesterday',
+  sinceDayBefore: 'change since the day before',
+  stale: 'These rates are out of date. Check them before you change money.',
+  axisDay: 'MMM d',
+  trend: 'Low {{low}} · High {{high}} · {{change}} overall',
+  tooFewDays: 'This period does not have enough days of {{currency}} for a chart yet.',
+  about: 'These are reference values, not offers to buy or sell. Days follow Havana time.',
+  share: 'Share the rates',
+  footnote: 'Informal market · reference values · {{credit}}',
+  onlyOfficial: 'For now we only have the official rate. The street price may differ.',
+  empty: {
+    title: 'No rates yet',
+    message: 'They will show here as soon as they arrive. Try again in a few minutes.',
+  },
+  official: {
+    title: 'Official {{currency}} rate',
+    source: 'Central Bank of Cuba',
+    none: 'No official rate is published for {{currency}}.',
+  },
+  calculator: {
+    title: 'Calculator',
+    amountIn: 'Amount in {{unit}}',
+    atInformalRate: 'At the informal rate.',
+    atBothRates: 'At the informal rate. At the official one, {{amount}} {{unit}}.',
+    notAmount: 'Type an amount such as 1,500 or 20.50.',
+    amountTooBig: 'The most is {{max, number}}.',
+  },
+};

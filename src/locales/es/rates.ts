@@ -1,1 +1,40 @@
-export const rates = {};
+export const rates = {
+  title: 'Tasas de cambio',
+  informal: 'Mercado informal',
+  byElToque: 'según elTOQUE',
+  sample: 'datos de muestra',
+  price: '{{currency}} a {{cup}} CUP',
+  rose: 'sube {{percent}}',
+  fell: 'baja {{percent}}',
+  noFigure: 'Sin dato',
+  updated: 'Actualizado: {{when}}',
+  sinceYesterday: 'cambio desde ayer',
+  sinceDayBefore: 'cambio desde el día anterior',
+  stale: 'Estas tasas no están al día. Confírmalas antes de cambiar dinero.',
+  axisDay: 'd MMM',
+  trend: 'Mín. {{low}} · Máx. {{high}} · {{change}} en el período',
+  tooFewDays:
+    'Aún no hay suficientes días de {{currency}} en este período para dibujar la gráfica.',
+  about:
+    'Son valores de referencia, no ofertas de compra ni de venta. Los días se cuentan con la hora de La Habana.',
+  share: 'Compartir las tasas',
+  footnote: 'Mercado informal · valores de referencia · {{credit}}',
+  onlyOfficial: 'Por ahora solo tenemos la tasa oficial. En la calle el precio puede ser distinto.',
+  empty: {
+    title: 'Aún no hay tasas',
+    message: 'Aparecerán aquí en cuanto lleguen. Prueba otra vez en unos minutos.',
+  },
+  official: {
+    title: 'Tasa oficial del {{currency}}',
+    source: 'Banco Central de Cuba',
+    none: 'No hay una tasa oficial publicada para el {{currency}}.',
+  },
+  calculator: {
+    title: 'Calculadora',
+    amountIn: 'Cantidad en {{unit}}',
+    atInformalRate: 'A la tasa informal.',
+    atBothRates: 'A la tasa informal. A la oficial serían {{amount}} {{unit}}.',
+    notAmount: 'Escribe una cantidad como 1.500 o 20,50.',
+    amountTooBig: 'El máximo es {{max, number}}.',
+  },
+};

@@ -1,5 +1,8 @@
+import { LotteryScreen } from '@/screens/lottery/LotteryScreen';
 import type { Routes } from '../route';
 
-export type LotteryParams = Record<never, never>;
+export type LotteryParams = { Lottery: undefined };
 
-export const lotteryRoutes: Routes<LotteryParams> = {};
+export const lotteryRoutes: Routes<LotteryParams> = {
+  Lottery: { screen: () => LotteryScreen, path: 'lottery' },
+};

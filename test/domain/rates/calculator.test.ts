@@ -58,13 +58,13 @@ describe('parseAmount', () => {
 
 describe('convert', () => {
   it('works both ways', () => {
-    expect(convert('100', 'foreign', 910)).toEqual({ amount: 100, worth: 91_000 });
-    expect(convert('91.000', 'cup', 910)).toEqual({ amount: 91_000, worth: 100 });
+    expect(convert('100', 'foreign', 910)).toEqual({ worth: 91_000 });
+    expect(convert('91.000', 'cup', 910)).toEqual({ worth: 100 });
   });
 
   it('names what is wrong, and lets an empty field be', () => {
     expect(convert('mucho', 'cup', 910)).toEqual({ problem: 'notAmount' });
     expect(convert('1.000.000.001', 'cup', 910)).toEqual({ problem: 'amountTooBig' });
-    expect(convert(' ', 'cup', 910)).toBeNull();
+    expect(convert(' ', 'cup', 910)).toEqual({});
   });
 });

@@ -1,0 +1,5 @@
+import { EventForm } from '@/components/events/EventForm';
+
+export function NewEventScreen() {
+  return <EventForm />;
+}
