@@ -10,6 +10,7 @@ export const DISPLAY_NAME_MAX = 40;
 export const displayName = line(2, DISPLAY_NAME_MAX);
 
 export const BIO_MAX = 300;
+export const PROFILES_A_CALL = 50;
 
 /** The name left on what stays after an account is deleted. */
 export const ANONYMOUS = 'Anónimo';

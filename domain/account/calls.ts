@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { contract, reply } from '../api/contract';
-import { language, requestId } from '../common/schemas';
+import { documentId, language, requestId } from '../common/schemas';
 import { HOUR } from '../common/time';
-import { profileForm, signUpForm } from './account';
+import { profileForm, PROFILES_A_CALL, signUpForm, type Profile } from './account';
 import { email, signInCode } from './signIn';
 
 export type AccountReason =
@@ -34,6 +34,11 @@ export const accountCalls = {
     limit: TRIES_FOR_ONE_CALLER,
   }),
   createAccount: contract({ needs: 'read', input: signUpForm }),
+  readProfiles: contract({
+    needs: 'read',
+    input: z.object({ uids: z.array(documentId).min(1).max(PROFILES_A_CALL) }),
+    output: reply<(Profile | null)[]>(),
+  }),
   updateProfile: contract({
     needs: 'manageOwn',
     input: profileForm,

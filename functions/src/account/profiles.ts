@@ -40,6 +40,12 @@ export const createAccount = callable(
   },
 );
 
+/** The rules let nobody query profiles, which would list the members, so a batch comes here. */
+export const readProfiles = callable('readProfiles', async ({ uids }) => {
+  const found = await db.getAll(...uids.map((uid) => profiles.doc(uid)));
+  return found.map((profile) => (profile.data() as Profile | undefined) ?? null);
+});
+
 export const updateProfile = callable(
   'updateProfile',
   async ({ displayName, country, bio, avatarId }, { uid, account, now }) => {

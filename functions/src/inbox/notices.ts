@@ -11,7 +11,11 @@ import { audienceOf, inboxes, notices } from './store';
 /** A Transaction or a WriteBatch. Each function below adds one write to it and reads nothing. */
 interface Writer {
   set<T>(ref: DocumentReference<T>, data: PartialWithFieldValue<T>, options: SetOptions): unknown;
+  delete<T>(ref: DocumentReference<T>): unknown;
 }
+
+const noticeAt = (topic: string, key: string) =>
+  notices.doc(createHash('sha256').update(`${topic}\n${key}`).digest('hex').slice(0, 32));
 
 /** Tells one person. The same key again gives no second notice. */
 export function notify(writer: Writer, uid: string, key: string, notice: Notice): void {
@@ -20,9 +24,13 @@ export function notify(writer: Writer, uid: string, key: string, notice: Notice)
 
 /** Tells all who had subscribed by `notice.at`. Each inbox finds it when it is read. */
 export function announce(writer: Writer, topic: string, key: string, notice: Notice): void {
-  const id = createHash('sha256').update(`${topic}\n${key}`).digest('hex').slice(0, 32);
   const stored = { audience: topic, notice, at: notice.at, awaitsPush: true };
-  writer.set(notices.doc(id), stored, { mergeFields: Object.keys(stored) });
+  writer.set(noticeAt(topic, key), stored, { mergeFields: Object.keys(stored) });
+}
+
+/** Takes an announcement out of every inbox. */
+export function retract(writer: Writer, topic: string, key: string): void {
+  writer.delete(noticeAt(topic, key));
 }
 
 export function subscribe(writer: Writer, uid: string, topic: string, now: number): void {

@@ -1,3 +1,117 @@
 import type { account as spanish } from '../es/account';
 
-export const account: typeof spanish = {};
+export const account: typeof spanish = {
+  signIn: {
+    enter: 'Sign in',
+    reason: 'Sign in to sign campaigns, comment and keep your cases.',
+    how: 'We send you a code: no password needed.',
+    email: 'Email',
+    emailExample: 'name@mail.com',
+    sendCode: 'Send me the code',
+    cubanTitle: 'Mail to a .cu address may not be private',
+    cubanMessage:
+      'It passes through servers in Cuba. Whoever reads it will know that you use Orillas and could get into your account. Use another address if you can.',
+    or: 'or',
+    google: 'Continue with Google',
+    stayGuest: 'Keep reading without an account',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'We sent a 6-digit code to',
+    label: 'Code',
+    hint: 'It lasts {{minutes}} minutes. If you do not see it, look in your spam folder.',
+    resend: 'Send another code',
+    resendIn: 'You can ask again in {{seconds}} s',
+    resent: 'We sent you another code. The earlier one no longer works.',
+    changeEmail: 'Use another email',
+  },
+  welcome: {
+    title: 'What should we call you?',
+    message: 'It is your first time on Orillas. Two details and you are in.',
+    accept: 'I am at least 16 and accept the terms, the privacy policy and the community rules.',
+    create: 'Create my account',
+  },
+  fields: {
+    name: 'Display name',
+    nameHint: 'It appears on your comments and posts. A nickname is fine.',
+    country: 'Country you live in',
+    countryHint: 'It is not shown on your public profile.',
+    bio: 'Bio',
+    bioHint: 'Shown on your author page.',
+    photo: 'Profile photo',
+  },
+  profile: {
+    since: '{{country}} · Member since {{when}}',
+    edit: 'Edit profile',
+    saved: 'Profile updated',
+    guest: 'You are visiting',
+    guestDetail: 'You can read it all without an account',
+    invite: 'Do more with an account',
+    perks: {
+      campaigns: 'Sign and start campaigns. Your name stays private if you want it to.',
+      community: 'Comment on the news and publish your story.',
+      cases: 'Follow your immigration cases and your requests.',
+    },
+    join: 'Sign in or create an account',
+    signatures: 'My signatures',
+    moderation: 'Moderation',
+    moderationDetail: 'Campaigns, reports and requests',
+    settingsDetail: 'Language, notices, data saver',
+    suspended:
+      'Until {{day}} you can read and look after your data, but not sign or publish. If you think it is a mistake, write to {{contact}}.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Everything from your account is erased from this phone, including forms that you have not sent.',
+    done: 'You have signed out',
+  },
+  deletion: {
+    title: 'Delete account',
+    intro: 'You are about to delete the account of {{email}}. This cannot be undone.',
+    goes: 'What goes',
+    stays: 'What stays, without your name',
+    items: {
+      profile: 'Your email, profile and photos',
+      cases: 'Your cases, requests and documents',
+      drafts: 'Your drafts, conversations, notices and follows',
+      business: 'Your business page and your QR codes, which stop working',
+      signatures: 'Your signatures still count, as “Anónimo” and with no link to you',
+      posts: 'Your posts and comments, with no author. If one identifies you, delete it first',
+      campaigns: 'Your campaigns, with an anonymous organiser',
+    },
+    subscriptionTitle: 'A subscription does not cancel itself',
+    subscription:
+      'If you pay for Orillas Pro, the store will go on charging you. Cancel it first in the App Store or Google Play.',
+    action: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage:
+      'We cannot bring it back, and you will no longer be able to withdraw your signatures or edit what you published.',
+    confirm: 'Delete for good',
+    done: 'Your account is deleted',
+    doneButApple:
+      'Your account is deleted. Also remove Orillas from “Sign in with Apple” in your Apple account’s settings.',
+  },
+  legal: {
+    terms: 'Terms',
+    privacy: 'Privacy',
+    rules: 'Rules',
+    updated: 'Version of {{day}}',
+    inShort: 'In short',
+    contact: 'Write to us',
+  },
+  problems: {
+    emailInvalid: 'Type an address like name@mail.com.',
+    emailUnverified: 'That account has no confirmed email. Sign in with an emailed code.',
+    mailUnavailable: 'Signing in by email is not available in this version of Orillas.',
+    mailFailed: 'We could not send the email. Check the address and try again.',
+    codeFormat: 'The code has 6 digits.',
+    codeWrong: 'That is not the code. You have {{count}} tries left.',
+    codeWrong_one: 'That is not the code. You have one try left.',
+    codeSpent: 'This code has no tries left. Ask for another.',
+    codeExpired: 'That code has expired or was already used. Ask for another.',
+    signInRefused: 'We could not sign you in. Try again or use another way.',
+    termsNotAccepted: 'You need to accept them to create your account.',
+  },
+};
