@@ -34,6 +34,7 @@ export const accountCalls = {
     limit: TRIES_FOR_ONE_CALLER,
   }),
   createAccount: contract({ needs: 'read', input: signUpForm }),
+  abandonSignUp: contract({ needs: 'read', input: z.object({}) }),
   readProfiles: contract({
     needs: 'read',
     input: z.object({ uids: z.array(documentId).min(1).max(PROFILES_A_CALL) }),

@@ -28,6 +28,8 @@ export const email = z
     return z.regexes.email.test(address) ? address : refuseInput(context, 'emailInvalid');
   });
 
+export const emailForm = z.object({ email });
+
 export function digitsOf(typed: string): string {
   return typed.normalize('NFKC').replace(/\D/g, '');
 }

@@ -1,1 +1,19 @@
-export type NotificationService = object;
+import { adapters } from '@adapters/app';
+
+export type Registration =
+  | { permission: 'granted'; token: string }
+  | { permission: 'denied' | 'undetermined' | 'unavailable'; token?: undefined };
+
+/** The phone's notifications. A build is given one through the adapters: see docs/account.md. */
+export interface NotificationService {
+  /** Shows the system's question, and ends when it is answered. */
+  requestPermission(): Promise<void>;
+  /** Never asks. Where it is allowed, it gives the token that the server's PushSender takes. */
+  register(): Promise<Registration>;
+  /** Tells of one that arrives while the app is open, or is tapped. Returns how to stop. */
+  onMessage(listener: (event: 'arrived' | 'tapped') => void): () => void;
+}
+
+export async function thisDevice(): Promise<Registration> {
+  return adapters.notifications?.register() ?? { permission: 'unavailable' };
+}

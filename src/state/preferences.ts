@@ -6,10 +6,12 @@ export interface Preferences {
   language: Language | 'system';
   theme: Scheme | 'system';
   dataSaver: boolean;
+  appLock: boolean;
 }
 
 export const usePreferences = createStoredState<Preferences>('device', 'preferences', {
   language: 'es',
   theme: 'system',
   dataSaver: false,
+  appLock: false,
 });

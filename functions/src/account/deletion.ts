@@ -36,7 +36,7 @@ export async function closeAndErase(uid: string, now: number): Promise<void> {
   await erase(uid);
 }
 
-/** It needs no account, so it also serves a retry and someone who declined the terms. */
+/** It needs no account, so that a retry after a lost reply succeeds too. */
 export const deleteAccount = callable(
   'deleteAccount',
   async (_, { uid, account, now }) => {

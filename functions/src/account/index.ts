@@ -1,4 +1,4 @@
 export { deleteAccount, finishDeletions } from './deletion';
 export { legal } from './legalPage';
-export { createAccount, readProfiles, updateProfile } from './profiles';
+export { abandonSignUp, createAccount, readProfiles, updateProfile } from './profiles';
 export { redeemSignInCode, requestSignInCode } from './signInCodes';

@@ -8,7 +8,7 @@ import { callable } from '../platform/callable';
 import { accounts } from '../platform/caller';
 import { dataOrRefuse, db } from '../platform/firebase';
 import { syncRoleClaim } from '../platform/roleClaim';
-import { findRecord } from './signInRecords';
+import { deleteRecord, findRecord } from './signInRecords';
 import { deletions, profiles } from './store';
 
 export const createAccount = callable(
@@ -39,6 +39,12 @@ export const createAccount = callable(
     await syncRoleClaim(uid);
   },
 );
+
+/** Nothing is kept of someone who does not accept the terms. */
+export const abandonSignUp = callable('abandonSignUp', async (_, { uid, account }) => {
+  if (!uid) throw new Refusal('signInRequired');
+  if (!account) await deleteRecord(uid);
+});
 
 /** The rules let nobody query profiles, which would list the members, so a batch comes here. */
 export const readProfiles = callable('readProfiles', async ({ uids }) => {

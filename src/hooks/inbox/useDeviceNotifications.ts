@@ -1,1 +1,53 @@
-export function useDeviceNotifications(): void {}
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { adapters } from '@adapters/app';
+import { FROM_THE_PHONE } from '@/hooks/settings/fromThePhone';
+import { useFormat } from '@/hooks/useFormat';
+import { navigationRef } from '@/navigation/gate';
+import { queryClient } from '@/services/cache';
+import { callFunction } from '@/services/functions';
+import { thisDevice } from '@/services/notifications';
+import { useSession } from '@/state/session';
+
+export function useRegistration() {
+  const uid = useSession((session) => session.account && session.uid);
+  const { data, isError, refetch } = useQuery({
+    ...FROM_THE_PHONE,
+    queryKey: ['device', uid],
+    queryFn: uid ? thisDevice : skipToken,
+  });
+  return {
+    uid,
+    token: data?.token,
+    permission: isError ? 'unavailable' : data?.permission,
+    async ask(): Promise<void> {
+      await adapters.notifications?.requestPermission();
+      await refetch();
+    },
+  };
+}
+
+/** Keeps the server told of this phone while a member is signed in, and answers what arrives. */
+export function useDeviceNotifications(): void {
+  const { uid, token } = useRegistration();
+  const { language } = useFormat();
+  // As a query, it is sent again when a lost connection comes back.
+  useQuery({
+    queryKey: ['registered', uid, token, language],
+    queryFn: token
+      ? () => callFunction('registerDevice', { token, language }).then(() => true)
+      : skipToken,
+    staleTime: Infinity,
+  });
+
+  useEffect(() => {
+    if (!token) return;
+    return adapters.notifications?.onMessage((event) => {
+      void queryClient.invalidateQueries({ queryKey: ['inbox'] });
+      if (event !== 'tapped') return;
+      const openInbox = () => navigationRef.navigate('Inbox');
+      if (navigationRef.isReady()) openInbox();
+      else navigationRef.addListener('ready', openInbox);
+    });
+  }, [token]);
+}

@@ -34,8 +34,7 @@ export const account: typeof spanish = {
   fields: {
     name: 'Display name',
     nameHint: 'It appears on your comments and posts. A nickname is fine.',
-    country: 'Country you live in',
-    countryHint: 'It is not shown on your public profile.',
+    countryHint: 'Where you live. It is not shown on your public profile.',
     bio: 'Bio',
     bioHint: 'Shown on your author page.',
     photo: 'Profile photo',

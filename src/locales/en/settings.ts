@@ -77,8 +77,8 @@ export const settings: typeof spanish = {
     promise:
       'Your signatures and notices are never saved on this phone. No other member sees your email.',
     account: 'Your account',
-    blocked: 'Blocked people',
   },
+  blocked: 'Blocked people',
   lock: {
     title: 'Lock the app',
     detail:

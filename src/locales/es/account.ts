@@ -36,8 +36,7 @@ export const account = {
   fields: {
     name: 'Nombre visible',
     nameHint: 'Sale en tus comentarios y publicaciones. Puede ser un apodo.',
-    country: 'País donde vives',
-    countryHint: 'No aparece en tu perfil público.',
+    countryHint: 'Donde vives. No aparece en tu perfil público.',
     bio: 'Biografía',
     bioHint: 'Se ve en tu página de autor.',
     photo: 'Foto de perfil',

@@ -75,8 +75,8 @@ export const settings = {
     promise:
       'Tus firmas y tus avisos nunca se guardan en este teléfono. Tu correo no lo ve ningún otro miembro.',
     account: 'Tu cuenta',
-    blocked: 'Personas bloqueadas',
   },
+  blocked: 'Personas bloqueadas',
   lock: {
     title: 'Bloquear la app',
     detail:

@@ -1,5 +1,8 @@
+import { InboxScreen } from '@/screens/inbox/InboxScreen';
 import type { Routes } from '../route';
 
-export type InboxParams = Record<never, never>;
+export type InboxParams = { Inbox: undefined };
 
-export const inboxRoutes: Routes<InboxParams> = {};
+export const inboxRoutes: Routes<InboxParams> = {
+  Inbox: { screen: () => InboxScreen, path: 'inbox', needs: 'manageOwn' },
+};

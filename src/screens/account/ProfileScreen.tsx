@@ -1,5 +1,8 @@
-import { Screen } from '@/components/ui/Screen';
+import { GuestProfile } from '@/components/account/GuestProfile';
+import { MemberProfile } from '@/components/account/MemberProfile';
+import { useSession } from '@/state/session';
 
 export function ProfileScreen() {
-  return <Screen title="Orillas" header="large" />;
+  const { uid, account } = useSession();
+  return uid && account ? <MemberProfile uid={uid} account={account} /> : <GuestProfile />;
 }

@@ -180,6 +180,15 @@ describe('a first sign-in', () => {
     expect(await stored(`users/${uid}`)).toEqual(account);
   });
 
+  it('keeps nothing of someone who backs out, and never undoes a finished one', async () => {
+    const [leaver, member] = [await newcomer(), await newMember()];
+    await call('abandonSignUp', {}, leaver);
+    await call('abandonSignUp', {}, member);
+    const { users } = await auth.getUsers([{ uid: leaver.uid }, { uid: member.uid }]);
+    expect(users.map(({ uid }) => uid)).toEqual([member.uid]);
+    expect(await outcome(call('abandonSignUp', {}))).toBe('signInRequired');
+  });
+
   it('needs a session, a verified address and the terms', async () => {
     const person = await newcomer();
     const unverified = createAccount.run({
@@ -206,7 +215,8 @@ describe('editing a profile', () => {
     const member = await newMember();
     await edit(member, { displayName: 'Yuli', country: 'CU', bio: ' Maestra. ' });
     const profile = { displayName: 'Yuli', bio: 'Maestra.', avatarId: null };
-    expect(await stored(`profiles/${member.uid}`)).toEqual(profile);
+    expect(await call('readProfiles', { uids: ['gone', member.uid] })).toEqual([null, profile]);
+    expect(await outcome(call('readProfiles', { uids: ['../users/x'] }))).toBe('invalid');
     expect(await stored(`users/${member.uid}`)).toMatchObject({
       displayName: 'Yuli',
       country: 'CU',

@@ -1,0 +1,95 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  CODE_LENGTH,
+  CODE_MINUTES,
+  digitsOf,
+  RESEND_WAIT,
+  signInCode,
+} from '@domain/account/signIn';
+import { parseOrRefuse } from '@domain/api/problem';
+import { SECOND } from '@domain/common/time';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { TextBox } from '@/components/ui/TextBox';
+import { FONT } from '@/constants/typography';
+import type { SentCode } from '@/hooks/account/useEmailCode';
+import { useInlineWrite } from '@/hooks/account/useInlineWrite';
+import { useNow } from '@/hooks/useNow';
+import { signInWithCode } from '@/services/signIn';
+
+interface Props extends SentCode {
+  sendCode(email: string): Promise<void>;
+  onChangeEmail(): void;
+}
+
+export function CodeStep({ email, sentAt, sendCode, onChangeEmail }: Props) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const [requestId] = useState(() => randomUUID());
+  const enter = useInlineWrite(async (typed: string) =>
+    signInWithCode({ email, code: parseOrRefuse(signInCode, typed), requestId }),
+  );
+  const resend = useInlineWrite(sendCode, { done: t('account.code.resent') });
+  const seconds = Math.ceil((sentAt + RESEND_WAIT - useNow(SECOND)) / SECOND);
+
+  function onType(typed: string) {
+    const digits = digitsOf(typed).slice(0, CODE_LENGTH);
+    setCode(digits);
+    if (digits.length === CODE_LENGTH && digits !== code) void enter.run(digits);
+  }
+
+  return (
+    <>
+      <IconDisc icon="email-fast-outline" tone="accent" size={64} />
+      <Stack gap={8}>
+        <Text variant="display" serif role="heading">
+          {t('account.code.title')}
+        </Text>
+        <Text color="muted">
+          {t('account.code.sentTo')} <Text variant="strong">{email}</Text>
+        </Text>
+      </Stack>
+      <TextBox
+        label={t('account.code.label')}
+        hint={t('account.code.hint', { minutes: CODE_MINUTES })}
+        error={enter.error}
+        value={code}
+        onChangeText={onType}
+        onSubmitEditing={() => enter.run(code)}
+        placeholder={'·'.repeat(CODE_LENGTH)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+      />
+      <Button label={t('account.signIn.enter')} write={enter} onPress={() => enter.run(code)} />
+      {resend.error && <Callout tone="danger" icon="alert-circle-outline" message={resend.error} />}
+      <Stack gap={0}>
+        <Button
+          variant="ghost"
+          compact
+          label={seconds > 0 ? t('account.code.resendIn', { seconds }) : t('account.code.resend')}
+          disabled={seconds > 0}
+          write={resend}
+          onPress={() => resend.run(email)}
+        />
+        <Button
+          variant="ghost"
+          compact
+          label={t('account.code.changeEmail')}
+          onPress={onChangeEmail}
+        />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONT.bold, fontSize: 28, letterSpacing: 12, textAlign: 'center' },
+});

@@ -1,0 +1,59 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { InboxItem, NoticeArea } from '@domain/inbox/notice';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/colors';
+import { useFormat } from '@/hooks/useFormat';
+import { wordStored } from '@/locales';
+
+export const AREA_LOOKS: Record<NoticeArea, { icon: IconName; tone: Tone }> = {
+  campaigns: { icon: 'bullhorn-outline', tone: 'accent' },
+  blog: { icon: 'feather', tone: 'brand' },
+  services: { icon: 'briefcase-outline', tone: 'success' },
+  pro: { icon: 'star-four-points-outline', tone: 'accent' },
+  moderation: { icon: 'shield-check-outline', tone: 'brand' },
+};
+
+// A param named like `endsAt` or `suspendedUntil` holds an instant.
+const INSTANT_NAME = /(At|Until)$/;
+
+export function NoticeCard({ notice }: { notice: InboxItem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const linkTo = useLinkTo();
+  const { area, event, subject, params = {}, path, at, isNew } = notice;
+  const values = Object.entries(params).map(([name, value]) => [
+    name,
+    INSTANT_NAME.test(name) ? format.day(value) : value,
+  ]);
+  const wording = wordStored(`${area}.notices.${event}`, {
+    ...Object.fromEntries(values),
+    defaultValue: t('inbox.unknown'),
+  });
+  return (
+    <Card onPress={() => linkTo(path.replace(/^\/?/, '/'))}>
+      <Row gap={12} align="flex-start">
+        <IconDisc {...AREA_LOOKS[area]} size={40} />
+        <Stack gap={4} grow>
+          <Text variant={isNew ? 'strong' : 'body'}>{wording}</Text>
+          {subject ? (
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {subject}
+            </Text>
+          ) : null}
+          <Row justify="space-between">
+            <Text variant="caption" color="muted">
+              {format.ago(at)}
+            </Text>
+            {isNew && <Pill label={t('inbox.new')} tone="accent" />}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import { cacheSize, clearCache } from '@/services/cache';
+import { cachedFileBytes, forgetPictures } from '@/services/deviceFiles';
+import { FROM_THE_PHONE } from './fromThePhone';
+
+export function useCache() {
+  const { data: bytes = 0 } = useQuery({
+    ...FROM_THE_PHONE,
+    queryKey: ['cacheSize'],
+    queryFn: async () => (await cacheSize()) + cachedFileBytes(),
+  });
+  return { kilobytes: Math.round(bytes / 1000), clear: () => forgetPictures().then(clearCache) };
+}

@@ -1,0 +1,42 @@
+import { SECOND } from '@domain/common/time';
+import { revokeApple } from './appleSignIn';
+import { queryClient } from './cache';
+import { forgetPictures, forgetWorkingFiles } from './deviceFiles';
+import { callFunction } from './functions';
+import { thisDevice } from './notifications';
+import { endSession } from './session';
+
+// Someone may have to sign out in a hurry, with no connection: the server gets only a moment.
+const FAREWELL_WAIT = 3 * SECOND;
+const DELETION_WAIT = 120 * SECOND;
+
+async function clearPhone(): Promise<void> {
+  await endSession();
+  // A profile is public, but one's own tells whose phone this is.
+  queryClient.removeQueries({ queryKey: ['profile'] });
+  forgetWorkingFiles();
+  await forgetPictures();
+}
+
+async function stopNotifications(): Promise<void> {
+  const { token } = await thisDevice();
+  if (token) await callFunction('forgetDevice', { token }, FAREWELL_WAIT);
+}
+
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([stopNotifications()]);
+  await clearPhone();
+}
+
+/** For someone who proved their address and then did not accept the terms. */
+export async function abandonSignUp(): Promise<void> {
+  await Promise.allSettled([callFunction('abandonSignUp', {}, FAREWELL_WAIT)]);
+  await endSession();
+}
+
+export async function deleteOwnAccount(): Promise<{ isAppleRevoked: boolean }> {
+  const isAppleRevoked = await revokeApple().catch(() => false);
+  await callFunction('deleteAccount', { confirmed: true }, DELETION_WAIT);
+  await clearPhone();
+  return { isAppleRevoked };
+}
