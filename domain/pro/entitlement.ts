@@ -1,7 +1,7 @@
 import { DAY } from '../common/time';
 import type { Plan } from './purchase';
 
-export const LAPSE_WARNING = 3 * DAY;
+const LAPSE_WARNING = 3 * DAY;
 
 export function grantsPro(plan: Plan, now: number): boolean {
   return (plan.state === 'active' || plan.state === 'grace') && (plan.accessUntil ?? 0) > now;
@@ -41,10 +41,9 @@ export function isAboutToLapse(plan: Plan, now: number): boolean {
 
 export type PlanStatus = 'renews' | 'ends' | 'paymentDue' | 'onHold' | 'refunded' | 'ended';
 
-export function planStatus(plan: Plan, now: number): PlanStatus {
-  if (grantsPro(plan, now)) {
-    if (plan.state === 'grace') return 'paymentDue';
-    return plan.autoRenews ? 'renews' : 'ends';
-  }
-  return plan.state === 'onHold' || plan.state === 'refunded' ? plan.state : 'ended';
+/** The account says whether someone is Pro. The plan, once it is known, adds the why. */
+export function planStatus(plan: Plan | null | undefined, isPro: boolean): PlanStatus {
+  if (!isPro) return plan?.state === 'onHold' || plan?.state === 'refunded' ? plan.state : 'ended';
+  if (plan?.state === 'grace') return 'paymentDue';
+  return plan?.autoRenews ? 'renews' : 'ends';
 }

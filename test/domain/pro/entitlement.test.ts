@@ -57,7 +57,10 @@ describe('entitlement', () => {
     [plan(-1, { state: 'onHold' }), 'onHold', false],
     [plan(-1, { state: 'refunded' }), 'refunded', false],
   ])('plan %# has its status and warning', (given, status, warns) => {
-    expect([planStatus(given, NOW), isAboutToLapse(given, NOW)]).toEqual([status, warns]);
+    expect([planStatus(given, grantsPro(given, NOW)), isAboutToLapse(given, NOW)]).toEqual([
+      status,
+      warns,
+    ]);
   });
 });
 

@@ -1,0 +1,21 @@
+import { useCan } from '@/hooks/useAccess';
+import { useRead } from '@/hooks/useRead';
+import { readDoc } from '@/services/database';
+import { refreshAccount } from '@/services/session';
+import { useSession } from '@/state/session';
+import type { Plan } from '@domain/pro/purchase';
+
+/** Unlike `runBusiness`, this stays true through a suspension. */
+export const useIsPro = () => useCan('viewScanStatistics');
+
+export function usePlan(pollEvery?: number) {
+  const uid = useSession((session) => session.uid);
+  const proUntil = useSession((session) => session.account?.proUntil);
+  return useRead({
+    key: ['pro', 'plan', proUntil],
+    keep: 'private',
+    pollEvery,
+    // A store's notification changes the account with the plan, so they are read together.
+    load: async () => ((await refreshAccount())?.proUntil ? readDoc<Plan>(`plans/${uid}`) : null),
+  });
+}
