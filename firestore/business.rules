@@ -1,4 +1,5 @@
 match /qrCodes/{shortCode} {
+  allow get: if isMember() && resource == null;
   allow read: if isStaff() || isOwner(resource.data.ownerId);
 }
 

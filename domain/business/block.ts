@@ -1,3 +1,6 @@
+export const BUSINESS_KINDS = ['page', 'code'] as const;
+export type BusinessKind = (typeof BUSINESS_KINDS)[number];
+
 export const BLOCK_REASONS = ['scam', 'impersonation', 'illegal', 'abuse'] as const;
 export type BlockReason = (typeof BLOCK_REASONS)[number];
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { contract, reply } from '../api/contract';
 import { documentId, requestId, timeZone } from '../common/schemas';
 import { DAY } from '../common/time';
-import { BLOCK_REASONS } from './block';
+import { BLOCK_REASONS, BUSINESS_KINDS } from './block';
 import { pageForm } from './page';
 import { qrCodeForm, shortCode } from './qrCode';
 import { slug } from './slug';
@@ -45,7 +45,7 @@ export const businessCalls = {
   moderateBusiness: contract({
     needs: 'moderate',
     input: z.object({
-      kind: z.enum(['page', 'code']),
+      kind: z.enum(BUSINESS_KINDS),
       id: documentId,
       reason: z.enum(BLOCK_REASONS).nullable(),
     }),

@@ -73,6 +73,12 @@ export const hours = z
     else if (overlap(shifts)) refuseInput(context, 'hoursOverlap');
   });
 
+/** Monday to Friday to begin with, and then the first day that is still closed. */
+export function suggestShift(shifts: Shift[]): Shift {
+  const closed = WEEKDAYS.filter((day) => !shifts.some(({ days }) => days.includes(day)));
+  return { days: closed.slice(0, shifts.length === 0 ? 5 : 1), opens: 9 * 60, closes: 17 * 60 };
+}
+
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function weekdayName(day: Weekday, language: Language): string {

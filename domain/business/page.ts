@@ -25,6 +25,7 @@ export const pageForm = z.object({
   language,
 });
 export type PageContent = z.output<typeof pageForm>;
+export type PageValues = z.input<typeof pageForm>;
 
 /** businessPages/{uid}: a member has one. */
 export interface BusinessPage extends PageContent {

@@ -30,7 +30,7 @@ const BUBBLE = 'M12 2a10 10 0 0 0-8.7 15L2 22l5.2-1.3A10 10 0 1 0 12 2z';
 const icon = (path: string) =>
   html`<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${path}" /></svg>`;
 
-function monogram(name: string): string {
+export function monogram(name: string): string {
   const initials = name.split(' ').flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   // "Flores de Marta" gives FM.
   const capitals = initials.filter((initial) => initial === initial.toUpperCase());

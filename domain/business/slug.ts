@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { refuseInput } from '../api/problem';
 import { foldedWords } from '../common/text';
 
-export const SLUG_MIN = 3;
-export const SLUG_MAX = 40;
+const SLUG_MIN = 3;
+const SLUG_MAX = 40;
 
 /** Addresses that would pass for ours or a public body's. */
 const RESERVED = new Set(

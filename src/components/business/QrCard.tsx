@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/services/feedback';
+import { saveToGallery } from '@/services/gallery';
+import { publicUrl } from '@/services/settings';
+import { shareFile } from '@/services/shareFile';
+import { plainAddress, scanPath } from '@domain/business/addresses';
+import type { QrCode } from '@domain/business/qrCode';
+import { slugify } from '@domain/business/slug';
+import type { WithId } from '@domain/common/stored';
+import { QrPicture, type Printable } from './QrPicture';
+
+export function QrCard({ code }: { code: WithId<QrCode> }) {
+  const { t } = useTranslation();
+  const picture = useRef<Printable>(null);
+  const [isGalleryDenied, setIsGalleryDenied] = useState(false);
+
+  async function sendTo(destination: 'gallery' | 'shareSheet') {
+    const name = `${slugify(`qr ${code.label}`)}.png`;
+    try {
+      const png = await picture.current?.toPng();
+      if (!png) return;
+      if (destination === 'shareSheet') return await shareFile(name, 'image/png', png);
+      const isSaved = await saveToGallery(name, png);
+      setIsGalleryDenied(!isSaved);
+      if (isSaved) toast(t('business.code.pictureSaved'));
+    } catch {
+      toast(t('business.code.pictureFailed'), 'error');
+    }
+  }
+
+  return (
+    <Card>
+      <QrPicture
+        ref={picture}
+        address={publicUrl(scanPath(code.id))}
+        label={t('business.code.picture', { label: code.label })}
+      />
+      <Text variant="caption" color="muted" center numberOfLines={3}>
+        {t('business.code.leadsTo', { address: plainAddress(code.targetUrl) })}
+      </Text>
+      {isGalleryDenied && <Callout tone="accent" message={t('business.code.galleryDenied')} />}
+      <Row wrap>
+        <Button
+          grow
+          variant="outline"
+          icon="tray-arrow-down"
+          label={t('common.save')}
+          onPress={() => sendTo('gallery')}
+        />
+        <Button
+          grow
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => sendTo('shareSheet')}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Chart } from '@/components/ui/Chart';
+import { Meta } from '@/components/ui/Meta';
+import { ReadView } from '@/components/ui/ReadView';
+import { Segmented } from '@/components/ui/Segmented';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { Stats } from '@/components/ui/Stats';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import type { Read } from '@/hooks/useRead';
+import {
+  SCAN_RANGES,
+  scansInLast,
+  scansPerDay,
+  type QrStats,
+  type ScanRange,
+} from '@domain/business/statistics';
+import { HAVANA } from '@domain/common/time';
+
+const [WEEK] = SCAN_RANGES;
+
+export function ScanStatistics({ read }: { read: Read<QrStats | null> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  return (
+    <ReadView read={read} skeleton={<SkeletonCards count={1} withCover />}>
+      {(stats) => (
+        <>
+          <Stats
+            figures={[
+              {
+                label: t('business.scans.today'),
+                value: format.number(scansInLast(stats, 1, now)),
+              },
+              {
+                label: t('common.days', { count: WEEK }),
+                value: format.number(scansInLast(stats, WEEK, now)),
+              },
+              { label: t('business.scans.total'), value: format.number(stats.total) },
+            ]}
+          />
+          <ScanChart stats={stats} now={now} />
+        </>
+      )}
+    </ReadView>
+  );
+}
+
+function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [range, setRange] = useState<ScanRange>(WEEK);
+  const points = scansPerDay(stats, range, now).map(({ day, scans }, index) => {
+    const name = range === WEEK ? format.pattern(day, 'EEE') : format.pattern(day, 'd MMM');
+    return { label: index === range - 1 ? t('common.today') : name, value: scans };
+  });
+  const city = stats.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  return (
+    <Card>
+      <Text variant="strong" role="heading">
+        {t('business.scans.perDay')}
+      </Text>
+      <Segmented
+        options={SCAN_RANGES.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+        value={range}
+        onChange={setRange}
+      />
+      <Chart
+        kind="bars"
+        points={points}
+        unit={t('business.scans.unit')}
+        summary={t('business.scans.summary', { count: scansInLast(stats, range, now), range })}
+      />
+      {stats.total === 0 && <Meta icon="cellphone-screenshot" label={t('business.scans.none')} />}
+      <Meta
+        icon="clock-outline"
+        label={t('business.scans.zone', { city: stats.timeZone === HAVANA ? 'Cuba' : city })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useCan } from '@/hooks/useAccess';
+import { useRead } from '@/hooks/useRead';
+import { readDoc, readList } from '@/services/database';
+import { useSession } from '@/state/session';
+import type { BusinessPage } from '@domain/business/page';
+import { QR_CODES_MAX, shortCode, type QrCode } from '@domain/business/qrCode';
+import type { QrStats } from '@domain/business/statistics';
+import { SECOND } from '@domain/common/time';
+
+/** What every write of this area makes stale. */
+export const refresh = [['business']];
+
+export function useQrCodes() {
+  const uid = useSession((session) => session.uid);
+  return useRead({
+    key: ['business', 'codes'],
+    keep: 'private',
+    load: () =>
+      readList<QrCode>('qrCodes', {
+        where: [['ownerId', '==', uid]],
+        orderBy: [['createdAt', 'desc']],
+        limit: QR_CODES_MAX,
+      }),
+  });
+}
+
+export function useQrCode(id: string) {
+  const listed = useQrCodes().data;
+  return useRead({
+    key: ['business', 'code', id],
+    keep: 'private',
+    placeholder: () => listed?.find((code) => code.id === id),
+    load: async () => (shortCode.safeParse(id).success ? readDoc<QrCode>(`qrCodes/${id}`) : null),
+  });
+}
+
+/** Null from the second that Pro ends, whatever the cache still holds. */
+export function useQrStats(id: string) {
+  const enabled = useCan('viewScanStatistics');
+  const read = useRead({
+    enabled,
+    key: ['qrStats', id],
+    keep: 'private',
+    freshFor: 0,
+    pollEvery: 15 * SECOND,
+    load: () => readDoc<QrStats>(`qrStats/${id}`),
+  });
+  return enabled ? read : null;
+}
+
+export function useBusinessPage() {
+  const uid = useSession((session) => session.uid);
+  return useRead({
+    key: ['business', 'page'],
+    keep: 'private',
+    load: () => readDoc<BusinessPage>(`businessPages/${uid}`),
+  });
+}
