@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { documentId, line } from '../common/schemas';
+import { line } from '../common/schemas';
 import { excerpt } from '../common/text';
+import { fileId } from '../files/files';
 import { plainText, type Block } from './richText';
 import type { Breach } from '../moderation/reports';
 
@@ -20,7 +21,7 @@ export const postContent = z.object({
   title: line(0, POST_TITLE_MAX),
   bodyHtml: z.string().max(POST_HTML_MAX),
   category: z.enum(POST_CATEGORIES),
-  coverId: documentId.nullable(),
+  coverId: fileId.nullable(),
 });
 export type PostContent = z.output<typeof postContent>;
 
@@ -66,3 +67,7 @@ export function wasEdited({
 }: Pick<Post, 'publishedAt' | 'updatedAt'>): boolean {
   return publishedAt !== null && updatedAt > publishedAt;
 }
+
+/** A post's deep link in the app, and its public page under the functions' address. */
+export const postPath = (postId: string) => `posts/${postId}`;
+export const postPagePath = (postId: string) => `post/${postId}`;

@@ -20,7 +20,6 @@ const PLACES = {
 /** What members can comment on or report. */
 type ThingKind = keyof typeof PLACES;
 
-/** Its path is also its deep link in the app. */
 export function thingAt(kind: ThingKind, id: string) {
   return db.collection(PLACES[kind].collection).doc(id);
 }

@@ -1,0 +1,36 @@
+import { HOUR } from '@domain/common/time';
+import { publishPost, savePostDraft, setFollowing } from '@server/blog';
+import { posts } from '@server/blog/store';
+import { reportContent } from '@server/moderation';
+import { invoke } from '../invoke';
+import { logins } from '../logins';
+import { samplePosts } from './blog/posts';
+
+export async function seed(now: number) {
+  await invoke(setFollowing, { authorId: logins.neighbour.uid, isFollowing: true }, logins.member);
+  await Promise.all(
+    samplePosts.map(async ({ author, hoursAgo, ...post }) => {
+      await invoke(publishPost, { ...post, coverId: null }, logins[author]);
+      const publishedAt = now - hoursAgo * HOUR;
+      await posts.doc(post.postId).update({ publishedAt, updatedAt: publishedAt });
+    }),
+  );
+  const draft = {
+    postId: 'muestra-maleta',
+    title: 'Lo que cabe en una maleta',
+    category: 'migration',
+    coverId: null,
+    bodyHtml: '<p>Veintitrés kilos. Empecé por las fotos y</p>',
+  };
+  await invoke(savePostDraft, draft, logins.member);
+  await invoke(
+    reportContent,
+    {
+      kind: 'post',
+      targetId: 'muestra-atajo',
+      reason: 'false',
+      note: 'Así empiezan las estafas. Alguien puede perder su dinero.',
+    },
+    logins.pro,
+  );
+}

@@ -1,0 +1,65 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ParsedInput } from '@domain/api/calls';
+import { Refusal } from '@domain/api/problem';
+import { postPath } from '@domain/blog/post';
+import { deleteCommentsOn } from '../comments/writing';
+import { deleteFile, setFilePublic } from '../files/claims';
+import { notify, retract } from '../inbox/notices';
+import { logDecision } from '../moderation/log';
+import { settleReports } from '../moderation/reports';
+import type { Member } from '../platform/caller';
+import { db } from '../platform/firebase';
+import { authorTopic } from './follows';
+import { postBodies, posts } from './store';
+
+function withdraw(transaction: Transaction, postId: string, authorId: string | null): void {
+  settleReports(transaction, { kind: 'post', targetId: postId });
+  if (authorId) retract(transaction, authorTopic(authorId), postId);
+}
+
+export async function deleteOwn(
+  { postId }: ParsedInput<'deletePost'>,
+  { uid }: Member,
+): Promise<void> {
+  await db.runTransaction(async (transaction) => {
+    const post = (await transaction.get(posts.doc(postId))).data();
+    if (!post) return;
+    if (post.authorId !== uid) throw new Refusal('notAllowed');
+    transaction.delete(posts.doc(postId)).delete(postBodies.doc(postId));
+    deleteFile(transaction, post.coverId);
+    withdraw(transaction, postId, uid);
+  });
+  await deleteCommentsOn({ targetType: 'post', targetId: postId });
+}
+
+/** The author keeps the text, and is told which rule it broke. */
+export function takeDown(
+  { postId, reason }: ParsedInput<'removePost'>,
+  staff: Member,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const post = (await transaction.get(posts.doc(postId))).data();
+    if (post?.status === 'removed') throw new Refusal('reportsSettled');
+    if (post?.status !== 'published') throw new Refusal('notFound');
+
+    transaction.update(posts.doc(postId), { status: 'removed', removedFor: reason });
+    setFilePublic(transaction, post.coverId, false);
+    withdraw(transaction, postId, post.authorId);
+    logDecision(transaction, staff, {
+      area: 'blog',
+      action: 'removed',
+      targetId: postId,
+      subject: post.title,
+      breach: reason,
+    });
+    if (!post.authorId) return;
+    notify(transaction, post.authorId, `postRemoved-${postId}`, {
+      area: 'moderation',
+      event: 'postRemoved',
+      subject: post.title,
+      params: { breach: reason },
+      path: `/${postPath(postId)}`,
+      at: staff.now,
+    });
+  });
+}

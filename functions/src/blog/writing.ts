@@ -1,0 +1,132 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ParsedInput } from '@domain/api/calls';
+import { parseOrRefuse, Refusal } from '@domain/api/problem';
+import {
+  DRAFTS_MAX,
+  POST_HTML_MAX,
+  POST_LINKS_MAX,
+  postPath,
+  publishable,
+  summaryOf,
+  type Post,
+} from '@domain/blog/post';
+import { plainText, richTextHtml, type Block } from '@domain/blog/richText';
+import { claimFile, deleteFile, setFilePublic } from '../files/claims';
+import { announce } from '../inbox/notices';
+import { screenText } from '../moderation/screenText';
+import type { Member } from '../platform/caller';
+import { db } from '../platform/firebase';
+import { cleanBody } from './cleanBody';
+import { authorTopic } from './follows';
+import { postBodies, posts } from './store';
+
+type PostInput = ParsedInput<'publishPost'>;
+
+interface Version {
+  postId: string;
+  post: Post;
+  bodyHtml: string;
+}
+
+/** The author's post as it is stored, if it is. */
+async function readOwn(
+  transaction: Transaction,
+  postId: string,
+  uid: string,
+): Promise<Post | undefined> {
+  const post = (await transaction.get(posts.doc(postId))).data();
+  if (post && post.authorId !== uid) throw new Refusal('notAllowed');
+  if (post?.status === 'removed') throw new Refusal('postRemoved');
+  return post;
+}
+
+function draftOf(
+  { postId, title, category, coverId }: PostInput,
+  blocks: Block[],
+  { uid, now }: Member,
+): Version {
+  const bodyHtml = richTextHtml(blocks);
+  if (bodyHtml.length > POST_HTML_MAX) throw new Refusal('tooLarge');
+  const post: Post = {
+    title,
+    category,
+    coverId,
+    ...summaryOf(blocks),
+    authorId: uid,
+    status: 'draft',
+    commentCount: 0,
+    updatedAt: now,
+    publishedAt: null,
+    removedFor: null,
+  };
+  return { postId, post, bodyHtml };
+}
+
+async function store(
+  transaction: Transaction,
+  { postId, post, bodyHtml }: Version,
+  before: Post | undefined,
+  ownerId: string,
+): Promise<void> {
+  await claimFile(transaction, post.coverId, { ownerId, purpose: 'cover' });
+  setFilePublic(transaction, post.coverId, post.status === 'published');
+  if (before && before.coverId !== post.coverId) deleteFile(transaction, before.coverId);
+  transaction.set(posts.doc(postId), post);
+  transaction.set(postBodies.doc(postId), { bodyHtml });
+}
+
+export async function saveDraft(input: PostInput, author: Member): Promise<void> {
+  const draft = draftOf(input, await cleanBody(input.bodyHtml), author);
+  const drafts = posts.where('authorId', '==', author.uid).where('status', '==', 'draft');
+  await db.runTransaction(async (transaction) => {
+    const before = await readOwn(transaction, input.postId, author.uid);
+    // A draft is not checked, so it must never replace a public text.
+    if (before?.status === 'published') throw new Refusal('postAlreadyPublished');
+    if (!before && (await transaction.get(drafts.count())).data().count >= DRAFTS_MAX) {
+      throw new Refusal('tooManyDrafts', { max: DRAFTS_MAX });
+    }
+    await store(transaction, draft, before, author.uid);
+  });
+}
+
+async function refuseUnfit(title: string, blocks: Block[]): Promise<void> {
+  const { body } = parseOrRefuse(publishable, { title, body: plainText(blocks) });
+  const linked = blocks
+    .flatMap(({ spans }) => spans)
+    .filter(({ href, text }) => href && href !== text);
+  const addresses = new Set(linked.map(({ href }) => href));
+  await screenText({ title, body: [body, ...addresses].join('\n') }, { maxLinks: POST_LINKS_MAX });
+}
+
+export async function publish(input: PostInput, author: Member): Promise<void> {
+  const { postId, title } = input;
+  const { uid, now } = author;
+  const blocks = await cleanBody(input.bodyHtml);
+  await refuseUnfit(title, blocks);
+  const draft = draftOf(input, blocks, author);
+
+  await db.runTransaction(async (transaction) => {
+    const before = await readOwn(transaction, postId, uid);
+    const bodyBefore = (await transaction.get(postBodies.doc(postId))).data()?.bodyHtml;
+    const post: Post = {
+      ...draft.post,
+      status: 'published',
+      commentCount: before?.commentCount ?? 0,
+      publishedAt: before?.publishedAt ?? now,
+    };
+    const isUnchanged =
+      bodyBefore === draft.bodyHtml && isDeepStrictEqual({ ...before, updatedAt: now }, post);
+    if (isUnchanged) return;
+
+    await store(transaction, { ...draft, post }, before, uid);
+    announce(transaction, authorTopic(uid), postId, {
+      area: 'blog',
+      event: 'published',
+      subject: title,
+      params: { author: author.account.displayName },
+      path: `/${postPath(postId)}`,
+      at: before?.publishedAt ?? now,
+    });
+  });
+}
