@@ -103,3 +103,7 @@ export function withReport(group: ReportGroup, note: ReportNote): ReportGroup {
     isUrgent: group.isUrgent || note.reason === 'removal' || hidesTarget({ ...group, count }),
   };
 }
+
+export function reasonsByCount({ reasons }: ReportGroup): [ReportReason, number][] {
+  return (Object.entries(reasons) as [ReportReason, number][]).sort(([, a], [, b]) => b - a);
+}

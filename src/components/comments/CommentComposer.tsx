@@ -1,0 +1,85 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { calls } from '@domain/api/calls';
+import { COMMENT_MAX, type CommentTarget } from '@domain/comments/comment';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Input } from '@/components/ui/TextBox';
+import { useAddComment } from '@/hooks/comments/useComments';
+import { useForm } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
+
+const COUNTER_FROM = 0.8 * COMMENT_MAX;
+const ONE_LINE = 24;
+
+interface Props {
+  target: CommentTarget;
+  /** Called once a comment is posted. */
+  onChange?(): unknown;
+}
+
+/** Goes in a screen's `footer`. What is typed survives a sign-in, a refusal and a restart. */
+export function CommentComposer({ target, onChange }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const blank = { ...target, commentId: '', body: '' };
+  const form = useForm({
+    schema: calls.addComment.input,
+    initial: blank,
+    draft: `comment-${target.targetType}-${target.targetId}`,
+    onSubmit: (comment): Promise<boolean> => send.run(comment),
+  });
+  const send = useAddComment(target, {
+    onProblem: form.showProblem,
+    onDone() {
+      form.resetForm({ values: blank });
+      form.discardDraft();
+      Keyboard.dismiss();
+      onChange?.();
+    },
+  });
+
+  const { body } = form.values;
+  const error = form.touched.body && body ? form.errors.body : undefined;
+  const counter = `${format.number(body.length)}/${format.number(COMMENT_MAX)}`;
+  const webLines = body.length > ONE_LINE || body.includes('\n') ? 3 : 1;
+  return (
+    <Field label="" error={error} counter={body.length > COUNTER_FROM ? counter : undefined}>
+      <Row align="flex-end">
+        <Input
+          label={t('comments.label')}
+          placeholder={t('comments.placeholder')}
+          multiline
+          // A phone's box grows with its text; a browser's has to be told.
+          numberOfLines={Platform.OS === 'web' ? webLines : undefined}
+          readOnly={send.isBusy}
+          isWrong={!!error}
+          value={body}
+          // One id for each wording: sending the same text again is a retry.
+          onChangeText={(typed) =>
+            void form.setValues({ ...target, commentId: randomUUID(), body: typed })
+          }
+          boxStyle={styles.box}
+          style={styles.text}
+        />
+        <IconButton
+          variant="filled"
+          icon={send.isBusy ? 'timer-sand' : 'send'}
+          label={t('comments.send')}
+          disabled={send.isBusy}
+          onPress={body ? form.submitForm : send.allow}
+          style={[styles.send, send.isOffline && styles.offline]}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, borderRadius: 24 },
+  text: { maxHeight: 140 },
+  send: { width: 48, height: 48 },
+  offline: { opacity: 0.5 },
+});

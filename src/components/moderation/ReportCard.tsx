@@ -1,0 +1,102 @@
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hidesTarget, reasonsByCount, type ReportGroup } from '@domain/moderation/reports';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Meta } from '@/components/ui/Meta';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { TOUCH_TARGET } from '@/constants/layout';
+import { useAuthor } from '@/hooks/comments/useAuthor';
+import { useFormat } from '@/hooks/useFormat';
+import { SuspendSheet } from './SuspendSheet';
+
+interface Props {
+  group: ReportGroup;
+  onOpen?(): unknown;
+}
+
+/** All that was reported of one thing. Its children are the buttons that decide. */
+export function ReportCard({ group, onOpen, children }: PropsWithChildren<Props>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isComment = group.kind === 'comment';
+  const subject = (
+    <Row style={onOpen && { minHeight: TOUCH_TARGET }}>
+      <Text variant={isComment ? 'body' : 'subheading'} serif={!isComment} grow>
+        {group.title}
+      </Text>
+      {onOpen && <Icon name="chevron-right" color="muted" />}
+    </Row>
+  );
+  return (
+    <Card testID="report">
+      <Row wrap justify="space-between">
+        <Row>
+          <Pill
+            tone="accent"
+            icon="flag-outline"
+            label={t('moderation.queue.reports', { count: group.count })}
+          />
+          {group.isUrgent && (
+            <Pill
+              tone="danger"
+              label={t(hidesTarget(group) ? 'moderation.queue.hidden' : 'moderation.queue.urgent')}
+            />
+          )}
+        </Row>
+        <Text variant="caption" color="muted">
+          {format.ago(group.openedAt)}
+        </Text>
+      </Row>
+      {onOpen ? <Touchable onPress={onOpen}>{subject}</Touchable> : subject}
+      <Row wrap>
+        {reasonsByCount(group).map(([reason, count]) => (
+          <Meta
+            key={reason}
+            icon="alert-circle-outline"
+            label={`${t(`moderation.reasons.${reason}`)} · ${format.number(count)}`}
+          />
+        ))}
+      </Row>
+      {group.notes.map(({ id, reason, text }) => (
+        <Callout
+          key={id}
+          tone={reason === 'removal' ? 'accent' : 'brand'}
+          icon="format-quote-open"
+          message={text}
+        />
+      ))}
+      {group.authorId && <ReportedAuthor userId={group.authorId} />}
+      <Row wrap>{children}</Row>
+    </Card>
+  );
+}
+
+function ReportedAuthor({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const author = useAuthor(userId);
+  const [isSuspending, setIsSuspending] = useState(false);
+  return (
+    <Card inset flush style={{ paddingVertical: 4, paddingLeft: 12 }}>
+      <Row>
+        <Avatar {...author} size={32} />
+        <Text variant="label" grow>
+          {author.name}
+        </Text>
+        <Button
+          compact
+          variant="ghost"
+          label={t('moderation.suspend.short')}
+          onPress={() => setIsSuspending(true)}
+        />
+      </Row>
+      {isSuspending && <SuspendSheet userId={userId} onClose={() => setIsSuspending(false)} />}
+    </Card>
+  );
+}

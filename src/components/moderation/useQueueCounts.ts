@@ -1,0 +1,19 @@
+import { MINUTE } from '@domain/common/time';
+import { useCan } from '@/hooks/useAccess';
+import { useRead } from '@/hooks/useRead';
+import { allQueues } from './allQueues';
+
+/** How much work waits in each queue that counts it, by the queue's id. */
+export function useQueueCounts() {
+  return useRead<Partial<Record<string, number>>>({
+    key: ['moderation', 'counts'],
+    keep: 'secret',
+    enabled: useCan('moderate'),
+    freshFor: 0,
+    pollEvery: MINUTE,
+    load: async () =>
+      Object.fromEntries(
+        await Promise.all(allQueues.map(async ({ id, count }) => [id, await count?.()] as const)),
+      ),
+  });
+}

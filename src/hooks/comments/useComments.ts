@@ -1,0 +1,75 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { Problem } from '@domain/api/problem';
+import type { Comment, CommentTarget } from '@domain/comments/comment';
+import type { WithId } from '@domain/common/stored';
+import { usePagedRead } from '@/hooks/useRead';
+import { useCall } from '@/hooks/useWrite';
+import { queryClient } from '@/services/cache';
+import { readPage, type Cursor, type Page } from '@/services/database';
+
+const PAGE = 20;
+
+type Comments = WithId<Comment>[];
+
+const keyOf = ({ targetType, targetId }: CommentTarget) => ['comments', targetType, targetId];
+
+export function useComments(target: CommentTarget) {
+  return usePagedRead({
+    key: keyOf(target),
+    keep: 'public',
+    load: (after: Cursor | null) =>
+      readPage<Comment>(
+        'comments',
+        {
+          where: [
+            ['targetType', '==', target.targetType],
+            ['targetId', '==', target.targetId],
+            ['status', '==', 'visible'],
+          ],
+          orderBy: [['createdAt', 'desc']],
+          limit: PAGE,
+        },
+        after,
+      ),
+  });
+}
+
+/** Shows a change of one's own without fetching every page again. */
+function editPages(target: CommentTarget, edit: (items: Comments, page: number) => Comments) {
+  queryClient.setQueryData<InfiniteData<Page<Comments[number]>>>(
+    keyOf(target),
+    (cached) =>
+      cached && {
+        ...cached,
+        pages: cached.pages.map((page, index) => ({ ...page, items: edit(page.items, index) })),
+      },
+  );
+}
+
+export function useAddComment(
+  target: CommentTarget,
+  options: { onDone(): void; onProblem(problem: Problem): boolean },
+) {
+  const { t } = useTranslation();
+  return useCall('addComment', {
+    reason: t('comments.signInReason'),
+    done: t('comments.sent'),
+    onProblem: options.onProblem,
+    onDone(comment) {
+      editPages(target, (items, page) => (page === 0 ? [comment, ...items] : items));
+      options.onDone();
+    },
+  });
+}
+
+export function useDeleteComment(target: CommentTarget, onDone?: () => unknown) {
+  const { t } = useTranslation();
+  return useCall('deleteComment', {
+    done: t('comments.deleted'),
+    onDone(_, { commentId }) {
+      editPages(target, (items) => items.filter(({ id }) => id !== commentId));
+      onDone?.();
+    },
+  });
+}
