@@ -1,1 +1,41 @@
-export async function eraseCampaigns(_uid: string): Promise<void> {}
+import { ANONYMOUS } from '@domain/account/account';
+import { dataOrRefuse, db } from '../platform/firebase';
+import { pagesOf } from '../platform/paging';
+import { startOfHour } from '@domain/campaigns/tally';
+import { deleteUnpublished } from './starting';
+import { changeSignature } from './ledger';
+import { campaigns, ownerships, signatures } from './store';
+
+export async function eraseCampaigns(uid: string): Promise<void> {
+  for await (const page of pagesOf(signatures.where('userId', '==', uid), 20)) {
+    await Promise.all(
+      page.map((snapshot) =>
+        changeSignature(snapshot.data().campaignId, {
+          signatureId: snapshot.id,
+          // The old id is derived from the account.
+          movesTo: signatures.doc().id,
+          apply: (signature) =>
+            signature && {
+              ...signature,
+              userId: null,
+              displayName: ANONYMOUS,
+              showsName: false,
+              signedAt: startOfHour(signature.signedAt),
+              receipt: null,
+            },
+        }),
+      ),
+    );
+  }
+
+  for await (const page of pagesOf(ownerships.where('ownerId', '==', uid))) {
+    for (const { id, ref } of page) {
+      await db.runTransaction(async (transaction) => {
+        const campaign = dataOrRefuse(await transaction.get(campaigns.doc(id)));
+        if (campaign.publishedAt === null) return deleteUnpublished(transaction, id, campaign);
+        transaction.update(campaigns.doc(id), { organiserName: ANONYMOUS, coverId: null });
+        transaction.delete(ref);
+      });
+    }
+  }
+}

@@ -1,1 +1,21 @@
-export {};
+export { campaignDelivery } from './delivery/endpoint';
+export { closeExpiredCampaigns, forgetSignedMailboxes } from './ending';
+export {
+  closeCampaign,
+  getSignaturesByDay,
+  postCampaignUpdate,
+  raiseCampaignGoal,
+} from './organising';
+export { causa } from './page';
+export { findSimilarCampaigns, listShownNames, searchCampaigns } from './reading';
+export { recountCampaigns } from './recount';
+export { listCampaignsToReview, moderateCampaign } from './review';
+export { setNameShown, signCampaign, withdrawSignature } from './signing';
+export { discardCampaign, startCampaign } from './starting';
+export {
+  auditSignatures,
+  countSuspectSignatures,
+  listSignatureBursts,
+  undoVoiding,
+  voidSignatures,
+} from './voiding';

@@ -27,3 +27,7 @@ export async function rewriteAll<T>(
 export function deleteAll<T>(query: Query<T>): Promise<void> {
   return rewriteAll(query, (batch, { ref }) => batch.delete(ref));
 }
+
+export async function sizeOf<T>(query: Query<T>): Promise<number> {
+  return (await query.count().get()).data().count;
+}

@@ -1,0 +1,85 @@
+import { isPublic, newCampaign } from '@domain/campaigns/campaign';
+import { DAY, dayIn, HAVANA, HOUR } from '@domain/common/time';
+import { tellOwner, topicOf } from '@server/campaigns/notices';
+import { searchEntry } from '@server/campaigns/reading';
+import { campaigns, ownerships, titles, updatesOf } from '@server/campaigns/store';
+import { signCampaign } from '@server/campaigns/signing';
+import { subscribe } from '@server/inbox/notices';
+import { db } from '@server/platform/firebase';
+import { randomUUID } from 'node:crypto';
+import { invoke } from '../invoke';
+import { logins } from '../logins';
+import { causes, type Cause } from './campaigns/causes';
+import { addCrowd } from './campaigns/crowd';
+
+async function seedCause(campaignId: string, cause: Cause, now: number): Promise<void> {
+  const {
+    status,
+    owner,
+    alias,
+    daysOld,
+    daysLeft,
+    signed,
+    planted = 0,
+    updates = [],
+    review,
+    ...text
+  } = cause;
+  const { uid, displayName } = logins[owner];
+  const createdAt = Math.round(now - daysOld * DAY);
+  const deadline = daysLeft === undefined ? null : dayIn(HAVANA, now + daysLeft * DAY);
+  const campaign = {
+    ...newCampaign(
+      { ...text, deadline, coverId: null, organiserName: alias ?? displayName },
+      createdAt,
+    ),
+    status,
+  };
+  const endedAt = status === 'closed' || status === 'achieved' ? now - 4 * DAY : null;
+
+  const batch = db.batch();
+  batch.set(campaigns.doc(campaignId), {
+    ...campaign,
+    endedAt,
+    publishedAt: isPublic(campaign) ? createdAt : null,
+  });
+  batch.set(ownerships.doc(campaignId), {
+    ownerId: uid,
+    createdAt,
+    verdict: status === 'pending' || status === 'rejected' ? status : 'approved',
+    rejection: null,
+    earlierRejection: null,
+    correctedAs: null,
+    usesAlias: alias !== undefined,
+    namesPerson: false,
+    ...review,
+  });
+  if (isPublic(campaign)) {
+    batch.set(titles.doc(campaignId), searchEntry(campaign));
+    subscribe(batch, uid, topicOf(campaignId), createdAt);
+    tellOwner(batch, uid, { event: 'approved', campaignId, title: text.title, at: createdAt });
+  }
+  updates.forEach((body, index) => {
+    const postedAt = now - (1 + 3 * index) * DAY;
+    batch.set(updatesOf(campaignId).doc(dayIn(HAVANA, postedAt)), { body, postedAt });
+  });
+  await batch.commit();
+
+  if (!signed) return;
+  const span = (endedAt ?? now) - createdAt;
+  await addCrowd(campaignId, signed, (index) =>
+    index > signed - planted
+      ? { signedAt: now - 5 * HOUR, accountAge: 'hour', showsName: false }
+      : { signedAt: Math.round(createdAt + span * (index / (signed - planted)) ** 0.7) },
+  );
+}
+
+export async function seed(now: number): Promise<void> {
+  await Promise.all(Object.entries(causes).map(([id, cause]) => seedCause(id, cause, now)));
+  const { displayName, country } = logins.member;
+  await invoke(
+    signCampaign,
+    { campaignId: 'citas-consulares', displayName, country, requestId: randomUUID() },
+    logins.member,
+  );
+}

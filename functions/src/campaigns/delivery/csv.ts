@@ -1,0 +1,23 @@
+import { stringify } from 'csv-stringify/sync';
+import type { Delivery } from './contents';
+
+export function render({
+  words,
+  title,
+  text,
+  details,
+  totals,
+  countries,
+  names,
+}: Delivery): string {
+  const rows = [
+    [words.campaign, title],
+    ...details,
+    [words.text, text],
+    ...totals,
+    ...countries.map(([country, count]) => [`${words.countries}: ${country}`, count]),
+    ...names.map((name) => [words.names, name]),
+  ];
+  // Excel needs the byte order mark to read accents.
+  return stringify(rows, { bom: true, escape_formulas: true, quoted_string: true });
+}

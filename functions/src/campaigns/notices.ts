@@ -1,0 +1,36 @@
+import type { Transaction, WriteBatch } from 'firebase-admin/firestore';
+import { campaignPath } from '@domain/campaigns/campaign';
+import type { Notice } from '@domain/inbox/notice';
+import { announce, notify } from '../inbox/notices';
+
+export const topicOf = (campaignId: string) => `campaign-${campaignId}`;
+
+interface News extends Pick<Notice, 'params' | 'at'> {
+  event:
+    | 'approved'
+    | 'rejected'
+    | 'takenDown'
+    | 'milestone'
+    | 'achieved'
+    | 'reopened'
+    | 'update'
+    | 'closed';
+  campaignId: string;
+  title: string;
+}
+
+type Writer = Transaction | WriteBatch;
+
+function noticeOf({ campaignId, title, ...news }: News): Notice {
+  return { ...news, area: 'campaigns', subject: title, path: `/${campaignPath(campaignId)}` };
+}
+
+/** One write, however many signed. An event is told once for each set of params. */
+export function tellSupporters(writer: Writer, news: News): void {
+  const key = [news.event, ...Object.values(news.params ?? {})].join('-');
+  announce(writer, topicOf(news.campaignId), key, noticeOf(news));
+}
+
+export function tellOwner(writer: Writer, ownerId: string, news: News): void {
+  notify(writer, ownerId, `${news.campaignId}-${news.event}`, noticeOf(news));
+}

@@ -1,0 +1,137 @@
+import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { Refusal } from '@domain/api/problem';
+import { isPastDeadline, isPublic, type Campaign } from '@domain/campaigns/campaign';
+import type { Ownership, Rejection, ReviewItem } from '@domain/campaigns/review';
+import { emptyTally, publicTotals } from '@domain/campaigns/tally';
+import { setFilePublic } from '../files/claims';
+import { subscribe } from '../inbox/notices';
+import { logDecision } from '../moderation/log';
+import { settleReports } from '../moderation/reports';
+import { callable } from '../platform/callable';
+import { accounts } from '../platform/caller';
+import { db } from '../platform/firebase';
+import { sizeOf } from '../platform/paging';
+import { tellOwner, topicOf } from './notices';
+import { searchEntry } from './reading';
+import { campaigns, campaignToJudge, ownerships, titles } from './store';
+
+const PAGE_SIZE = 10;
+
+interface Judged {
+  campaignId: string;
+  campaign: Campaign;
+  ownerId: string | undefined;
+  now: number;
+}
+
+function approve(transaction: Transaction, { campaignId, campaign, ownerId, now }: Judged): void {
+  if (isPastDeadline(campaign, now)) throw new Refusal('expiredInReview');
+  transaction.update(campaigns.doc(campaignId), {
+    status: 'active',
+    publishedAt: now,
+    ...publicTotals(emptyTally(), now),
+  });
+  transaction.set(titles.doc(campaignId), searchEntry(campaign));
+  setFilePublic(transaction, campaign.coverId, true);
+  if (!ownerId) return;
+  transaction.update(ownerships.doc(campaignId), { verdict: 'approved' });
+  subscribe(transaction, ownerId, topicOf(campaignId), now);
+  tellOwner(transaction, ownerId, {
+    event: 'approved',
+    campaignId,
+    title: campaign.title,
+    at: now,
+  });
+}
+
+function reject(
+  transaction: Transaction,
+  { campaignId, campaign, ownerId, now }: Judged,
+  rejection: Rejection,
+): void {
+  transaction.update(campaigns.doc(campaignId), {
+    status: 'rejected',
+    endedAt: campaign.endedAt ?? now,
+  });
+  transaction.delete(titles.doc(campaignId));
+  setFilePublic(transaction, campaign.coverId, false);
+  settleReports(transaction, { kind: 'campaign', targetId: campaignId });
+  if (!ownerId) return;
+  transaction.update(ownerships.doc(campaignId), { verdict: 'rejected', rejection });
+  const event = isPublic(campaign) ? 'takenDown' : 'rejected';
+  tellOwner(transaction, ownerId, { event, campaignId, title: campaign.title, at: now });
+}
+
+export const moderateCampaign = callable('moderateCampaign', (input, staff) =>
+  db.runTransaction(async (transaction) => {
+    const { campaignId, decision } = input;
+    const { campaign, ownerId } = await campaignToJudge(campaignId, staff.uid, transaction);
+    const isUndecided =
+      decision === 'takeDown' ? isPublic(campaign) : campaign.status === 'pending';
+    if (!isUndecided) throw new Refusal('campaignDecided');
+
+    const judged = { campaignId, campaign, ownerId, now: staff.now };
+    const rejection =
+      input.decision === 'approve' ? null : { reason: input.reason, note: input.note };
+    if (rejection) reject(transaction, judged, rejection);
+    else approve(transaction, judged);
+    logDecision(transaction, staff, {
+      area: 'campaigns',
+      action: decision,
+      targetId: campaignId,
+      subject: campaign.title,
+      ...(rejection && { params: { reason: rejection.reason }, note: rejection.note }),
+    });
+  }),
+);
+
+async function reviewItem(
+  snapshot: QueryDocumentSnapshot<Ownership>,
+  staffId: string,
+): Promise<ReviewItem[]> {
+  const { ownerId, earlierRejection, usesAlias, namesPerson } = snapshot.data();
+  const countOf = (verdict: Ownership['verdict']) =>
+    sizeOf(ownerships.where('ownerId', '==', ownerId).where('verdict', '==', verdict));
+  const [campaign, account, approved, rejected] = await Promise.all([
+    campaigns
+      .doc(snapshot.id)
+      .get()
+      .then((found) => found.data()),
+    accounts
+      .doc(ownerId)
+      .get()
+      .then((found) => found.data()),
+    countOf('approved'),
+    countOf('rejected'),
+  ]);
+  if (!campaign || !account) return [];
+  const record = { memberSince: new Date(account.createdAt).getUTCFullYear(), approved, rejected };
+  return [
+    {
+      ...campaign,
+      id: snapshot.id,
+      earlierRejection,
+      usesAlias,
+      namesPerson,
+      record,
+      isOwn: ownerId === staffId,
+    },
+  ];
+}
+
+export const listCampaignsToReview = callable(
+  'listCampaignsToReview',
+  async ({ after }, { uid }) => {
+    const queue = ownerships
+      .where('verdict', '==', 'pending')
+      .orderBy('createdAt')
+      .orderBy('__name__')
+      .limit(PAGE_SIZE);
+    const { docs } = await (after ? queue.startAfter(...after) : queue).get();
+    const last = docs[PAGE_SIZE - 1];
+    return {
+      items: (await Promise.all(docs.map((snapshot) => reviewItem(snapshot, uid)))).flat(),
+      next: last ? [last.data().createdAt, last.id] : null,
+    };
+  },
+);

@@ -1,0 +1,94 @@
+import { accessRefusal } from '@domain/access/table';
+import type { ParsedInput } from '@domain/api/calls';
+import { Refusal } from '@domain/api/problem';
+import { accountAge, signingRefusal, type Receipt } from '@domain/campaigns/signing';
+import { subscribe, unsubscribe } from '../inbox/notices';
+import { screenText } from '../moderation/screenText';
+import { callable, SURGE } from '../platform/callable';
+import type { Member } from '../platform/caller';
+import { dataOrRefuse } from '../platform/firebase';
+import { changeSignature } from './ledger';
+import { isThrowaway, mailboxIdOf } from './mailbox';
+import { topicOf } from './notices';
+import { signatureIdOf, signatures, signedMailboxes } from './store';
+
+const alreadySigned = () => Object.assign(new Refusal('alreadySigned'), { message: 'Ya firmaste' });
+
+export async function sign(
+  { campaignId, requestId, ...signer }: ParsedInput<'signCampaign'>,
+  { uid, account, now }: Member,
+  ledger = changeSignature,
+): Promise<Receipt> {
+  if (await isThrowaway(account.email)) throw new Refusal('throwawayMailbox');
+  if (signer.showsName) await screenText({ displayName: signer.displayName }, { maxLinks: 0 });
+  const mailboxId = mailboxIdOf(campaignId, account.email);
+
+  const signature = await ledger(campaignId, {
+    signatureId: signatureIdOf(campaignId, uid),
+    mailboxId,
+    apply(earlier, { campaign, ownerId, usedMailboxes, batch }) {
+      if (earlier?.voidingId) throw new Refusal('signatureVoided');
+      if (earlier?.receipt?.requestId === requestId) return earlier;
+      if (earlier || usedMailboxes.has(mailboxId)) throw alreadySigned();
+      const refusal = signingRefusal(campaign, now);
+      if (refusal) throw new Refusal(refusal);
+
+      usedMailboxes.add(mailboxId);
+      batch.set(signedMailboxes.doc(mailboxId), { campaignId });
+      if (uid !== ownerId) subscribe(batch, uid, topicOf(campaignId), now);
+      const number = campaign.signatureCount + 1;
+      return {
+        ...signer,
+        campaignId,
+        userId: uid,
+        signedAt: now,
+        accountAge: accountAge(account.createdAt, now),
+        receipt: { requestId, number, reachedGoal: number >= campaign.goal },
+        voidingId: null,
+      };
+    },
+  });
+  const { number, reachedGoal } = signature?.receipt as Receipt;
+  return { number, reachedGoal };
+}
+
+export const signCampaign = callable('signCampaign', (input, member) => sign(input, member), SURGE);
+
+export const setNameShown = callable(
+  'setNameShown',
+  async ({ campaignId, showsName }, { uid, account, now }) => {
+    const signatureId = signatureIdOf(campaignId, uid);
+    // Hiding is always allowed. Showing is publishing.
+    if (showsName) {
+      const refusal = accessRefusal(account, 'participate', now);
+      if (refusal) throw new Refusal(refusal);
+      const { displayName } = dataOrRefuse(await signatures.doc(signatureId).get());
+      await screenText({ displayName }, { maxLinks: 0 });
+    }
+    await changeSignature(campaignId, {
+      signatureId,
+      apply: (signature) => signature && { ...signature, showsName },
+    });
+  },
+);
+
+export const withdrawSignature = callable(
+  'withdrawSignature',
+  async ({ campaignId }, { uid, account, now }) => {
+    const mailboxId = mailboxIdOf(campaignId, account.email);
+    await changeSignature(campaignId, {
+      signatureId: signatureIdOf(campaignId, uid),
+      apply(signature, { campaign, ownerId, usedMailboxes, batch }) {
+        if (!signature) return null;
+        if (signingRefusal(campaign, now)) throw new Refusal('withdrawalClosed');
+        // Otherwise withdrawing would be a way to plant a voided signature again.
+        if (!signature.voidingId) {
+          usedMailboxes.delete(mailboxId);
+          batch.delete(signedMailboxes.doc(mailboxId));
+        }
+        if (uid !== ownerId) unsubscribe(batch, uid, topicOf(campaignId));
+        return null;
+      },
+    });
+  },
+);

@@ -1,0 +1,52 @@
+import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
+import { Refusal } from '@domain/api/problem';
+import { campaignPath, type Campaign } from '@domain/campaigns/campaign';
+import type { CampaignUpdate } from '@domain/campaigns/proposal';
+import type { Ownership } from '@domain/campaigns/review';
+import type { ShownName, Signature } from '@domain/campaigns/signing';
+import type { Tally } from '@domain/campaigns/tally';
+import type { Voiding } from '@domain/campaigns/voiding';
+import { collection, dataOrRefuse } from '../platform/firebase';
+import { keyedHash } from '../platform/settings';
+
+export const campaigns = collection<Campaign>('campaigns');
+export const ownerships = collection<Ownership>('campaignOwners');
+export const tallies = collection<Tally>('campaignTallies');
+export const signatures = collection<Signature>('signatures');
+export const shownNames = collection<ShownName>('shownNames');
+export const signedMailboxes = collection<{ campaignId: string }>('signedMailboxes');
+export const voidings = collection<Voiding>('voidings');
+/** Public campaigns' search terms. As a map, several can be matched in one query. */
+export const titles = collection<{ terms: Record<string, true> }>('campaignTitles');
+
+export const updatesOf = (id: string) => collection<CampaignUpdate>(`${campaignPath(id)}/updates`);
+
+/** Also the id of the signature's shown name. */
+export const signatureIdOf = (campaignId: string, uid: string) =>
+  keyedHash('signature', campaignId, uid);
+
+/** Newest day first, and within a day in no order that tells who signed when. */
+export const namesOn = (campaignId: string) =>
+  shownNames
+    .where('campaignId', '==', campaignId)
+    .orderBy('day', 'desc')
+    .orderBy('__name__', 'desc');
+
+interface Reader {
+  get<T>(reference: DocumentReference<T>): Promise<DocumentSnapshot<T>>;
+}
+
+const directly: Reader = { get: (reference) => reference.get() };
+
+export async function ownCampaign(id: string, uid: string, reader = directly): Promise<Campaign> {
+  const ownership = await reader.get(ownerships.doc(id));
+  if (ownership.data()?.ownerId !== uid) throw new Refusal('notFound');
+  return dataOrRefuse(await reader.get(campaigns.doc(id)));
+}
+
+/** Nobody reviews their own. The owner is undefined once their account is deleted. */
+export async function campaignToJudge(id: string, staffId: string, reader = directly) {
+  const ownerId = (await reader.get(ownerships.doc(id))).data()?.ownerId;
+  if (ownerId === staffId) throw new Refusal('ownCampaign');
+  return { ownerId, campaign: dataOrRefuse(await reader.get(campaigns.doc(id))) };
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR } from '@domain/common/time';
+import { call } from '@test/support/functions';
+import { newMember } from '@test/support/people';
+import { activeCampaign, judge, pendingCampaign, sign } from './steps';
+
+export async function leaveFootprint(member) {
+  const campaignId = await activeCampaign(member);
+  await call(
+    'postCampaignUpdate',
+    { campaignId, body: 'Mañana llevamos la carta a la oficina.' },
+    member,
+  );
+  await sign(campaignId, member);
+  await sign(await activeCampaign(), member, { showsName: true });
+  const rejected = await pendingCampaign(member);
+  await judge(rejected, 'reject');
+  await pendingCampaign(member, { corrects: rejected });
+}
+
+export async function leaveStaffFootprint(staff) {
+  const campaignId = await pendingCampaign(await newMember());
+  await judge(campaignId, 'approve', staff);
+  await call(
+    'voidSignatures',
+    { campaignId, from: 0, until: HOUR, oldestAccount: 'day', requestId: randomUUID() },
+    staff,
+  );
+}
