@@ -1,15 +1,13 @@
 import type { Library } from '@domain/assistants/responder';
-import { CIVICS_GUIDES } from './derived/civics';
-import { RECIPE_GUIDES } from './derived/recipes';
+import { ALL_GUIDES } from './all';
 import { stepGuides } from './derived/steps';
-import { SUBSTITUTE_GUIDES } from './derived/substitutes';
 import { LEXICON } from './language';
 import { GAPS } from './language/gaps';
 import { WORDING } from './wording';
-import { STARTERS, WRITTEN_GUIDES } from './written';
+import { STARTERS } from './written';
 
 export const LIBRARY: Library = {
-  guides: [...WRITTEN_GUIDES, ...RECIPE_GUIDES, ...SUBSTITUTE_GUIDES, ...CIVICS_GUIDES],
+  guides: ALL_GUIDES,
   lexicon: LEXICON,
   gaps: GAPS,
   wording: WORDING,

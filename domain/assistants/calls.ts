@@ -5,7 +5,7 @@ import { guideCorrection, sourceAddress } from './corrections';
 import { ASSISTANTS } from './guide';
 import type { Allowance } from './quota';
 import type { Reply } from './reply';
-import { questionText } from './thread';
+import { cookingPlace, questionText } from './thread';
 
 export type AssistantsReason =
   | 'assistantQuotaSpent'
@@ -27,7 +27,7 @@ export const assistantsCalls = {
       text: questionText,
       language,
       previousGuideId: documentId.nullish(),
-      cooking: z.object({ recipeId: documentId, step: z.int().min(0).max(99) }).nullish(),
+      cooking: cookingPlace.nullish(),
     }),
     output: reply<{ reply: Reply; allowance: Allowance; at: number }>(),
   }),

@@ -6,12 +6,7 @@ import { createGuideIndex } from './guideIndex';
 import { answerFrom, type Reply, type Wording } from './reply';
 import { followUps } from './suggestions';
 import { languageOf, type Lexicon } from './terms';
-
-/** Where someone is in Cook mode. Steps count from 0. */
-export interface CookingPlace {
-  recipeId: string;
-  step: number;
-}
+import type { CookingPlace } from './thread';
 
 export interface Library {
   guides: readonly Guide[];

@@ -1,10 +1,14 @@
-import { paragraphs } from '../common/schemas';
+import * as z from 'zod';
+import { documentId, paragraphs } from '../common/schemas';
 import type { Assistant } from './guide';
 import type { Reply } from './reply';
-import type { CookingPlace } from './responder';
 
 export const QUESTION_MAX = 1000;
 export const questionText = paragraphs(1, QUESTION_MAX);
+
+/** Where someone is in Cook mode. Steps count from 0. */
+export const cookingPlace = z.object({ recipeId: documentId, step: z.int().min(0).max(99) });
+export type CookingPlace = z.output<typeof cookingPlace>;
 
 export const EXCHANGES_KEPT = 40;
 

@@ -2,6 +2,7 @@ import type { Guide } from '@domain/assistants/guide';
 import type { Language } from '@domain/common/language';
 import { formatNumber } from '@domain/common/numbers';
 import type { Ingredient, Recipe } from '@domain/recipes/recipe';
+import { asFraction } from '@domain/recipes/scaling';
 import { recipes } from '../../recipes';
 import { recipeLink } from '../links';
 import { inBoth } from './inBoth';
@@ -62,7 +63,7 @@ const WORDS = {
 
 function amountOf({ quantity, unit, name, plural = name }: Ingredient, language: Language): string {
   if (quantity === null || unit === null) return name[language];
-  const number = formatNumber(quantity, language);
+  const number = asFraction(quantity);
   if (unit === 'piece') return `${number} ${(quantity > 1 ? plural : name)[language]}`;
   const { units, of } = WORDS[language];
   return `${number} ${units[unit][Number(quantity > 1)]} ${of} ${name[language]}`;

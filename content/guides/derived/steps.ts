@@ -1,5 +1,5 @@
 import type { Guide } from '@domain/assistants/guide';
-import type { CookingPlace } from '@domain/assistants/responder';
+import type { CookingPlace } from '@domain/assistants/thread';
 import type { Localized } from '@domain/common/language';
 import { recipes } from '../../recipes';
 import { inBoth } from './inBoth';
@@ -52,10 +52,14 @@ export function stepGuides({ recipeId, step }: CookingPlace): Guide[] {
       'sigue, después, viene, terminé, comes',
     ),
     ingredients,
-    about(
-      Math.max(0, step - 1),
-      { es: '¿Cuál era el paso anterior?', en: 'What was the previous step?' },
-      'antes',
-    ),
+    ...(step > 0
+      ? [
+          about(
+            step - 1,
+            { es: '¿Cuál era el paso anterior?', en: 'What was the previous step?' },
+            'antes',
+          ),
+        ]
+      : []),
   ];
 }

@@ -4,7 +4,7 @@
  */
 export const GAPS = [
   'tps, daca, h1b, visa entrar cuba, lotería visas, bombo, visa trabajo/fiancé/prometido/inversionista',
-  // "Schengen" stands for any third country: see synonyms.ts.
+  // "Schengen" stands for any third country: see everydayWords.ts.
   'visa/asilo/residencia/ciudadanía schengen, visa/asilo españa',
   'renovar/costo/prórroga/solicitar/sacar/demora/vencido pasaporte, renovar residencia, costo renovar residencia, renovar permiso de trabajo, costo renovar permiso de trabajo, perdí residencia',
   'demora asilo/ciudadanía/examen, demora permiso de trabajo, cuánto tiempo demora asilo/ciudadanía, entrevista asilo, miedo creíble, ganar asilo',

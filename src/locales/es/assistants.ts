@@ -1,1 +1,115 @@
-export const assistants = {};
+import type { AssistantsReason } from '@domain/assistants/calls';
+import type { Wording } from '../wording';
+
+export const assistants = {
+  title: 'Asistentes',
+  prompt: '¿Qué necesitas saber?',
+  ask: 'Preguntar en {{name}}',
+  subjects: {
+    migration: 'Residencia, asilo, cortes, visas y Ley de Nietos',
+    dignity: 'Qué propone el proyecto y cómo evitar estafas',
+    cooking: 'Recetas, trucos y sustitutos',
+    customs: 'Qué puedes llevar o mandar a Cuba',
+    citizenship: 'Requisitos, costos y el examen',
+  },
+  welcomes: {
+    migration:
+      'Pregunta con tus palabras. Respondo con guías que citan su fuente, y si no sé algo, te lo digo.',
+    dignity:
+      'La Ley Dignidad es un proyecto, no una ley. Quien te cobre por inscribirte comete un fraude.',
+    cooking: 'Dime qué quieres cocinar, qué te salió mal o qué ingrediente te falta.',
+    customs: 'Dime qué quieres llevar o mandar a Cuba. Si no conozco el límite, te lo digo.',
+    citizenship:
+      'Pregunta por los requisitos, los costos o cualquier pregunta del examen de Estados Unidos.',
+  },
+  chat: {
+    question: 'Tu pregunta',
+    placeholder: 'Escribe tu pregunta…',
+    send: 'Enviar',
+    stop: 'Detener',
+    searching: 'Buscando en las guías…',
+    receiving: 'Llegando…',
+    incomplete: 'Respuesta incompleta. Reintenta antes de guiarte por ella.',
+    unanswered: 'Sin respuesta',
+    cookingHint: 'Pregúntame por este paso o dime qué ingrediente te falta.',
+  },
+  answer: {
+    openTool: 'Abrir en Orillas',
+    readGuide: 'Leer la guía',
+    copy: 'Copiar la respuesta',
+    copied: 'Respuesta copiada, con sus enlaces',
+    notCopied: 'No se pudo copiar. Selecciona el texto a mano.',
+    report: 'Reportar la respuesta',
+  },
+  quota: {
+    left: 'Te quedan {{count}} mensajes hoy',
+    left_one: 'Te queda 1 mensaje hoy',
+    left_zero: 'No te quedan mensajes hoy',
+    resets: 'Se renuevan el {{day}} a las {{time}}',
+    offers: {
+      SignIn: 'Con una cuenta gratis tienes {{count}} mensajes al día.',
+      Upgrade: 'Con Orillas Pro tienes {{count}} mensajes al día.',
+    },
+    actions: { SignIn: 'Entrar', Upgrade: 'Hazte Pro' },
+    readGuides: 'Leer las guías sin límite',
+  },
+  threads: {
+    title: 'Tus conversaciones',
+    emptyTitle: 'Aún no has preguntado',
+    private: 'Tus conversaciones se guardan aquí. Solo tú las ves.',
+    onPhone: 'Sin cuenta, tus conversaciones se guardan solo en este teléfono.',
+    new: 'Nueva conversación',
+    delete: 'Eliminar conversación',
+    deleteNamed: 'Eliminar «{{title}}»',
+    deleteQuestion: '¿Eliminar la conversación?',
+    deleteEffect: 'Sus preguntas y respuestas se borran para siempre.',
+    deleted: 'Conversación eliminada',
+  },
+  guides: {
+    title: 'Guías',
+    summary: '{{count}} respuestas, también sin conexión',
+    browse: 'Ver las guías',
+    readOffline: 'Leer las guías sin conexión',
+    search: 'Buscar en las guías',
+    noneTitle: 'Ninguna guía lo menciona',
+    noneMessage: 'Prueba con una o dos palabras, como «asilo» o «celulares».',
+    related: 'También preguntan',
+    unreviewed: 'Ningún abogado ha revisado esta guía. Orillas no es una entidad del gobierno.',
+  },
+  editor: {
+    title: 'Corregir guía',
+    open: 'Corregir',
+    choose: 'Elegir una guía para corregir',
+    effect:
+      'La corrección vale desde la próxima respuesta. Escribe solo lo que diga la fuente oficial.',
+    es: 'español',
+    en: 'inglés',
+    question: 'Pregunta en {{language}}',
+    answer: 'Respuesta en {{language}}',
+    steps: 'Pasos en {{language}}',
+    stepsHint: 'Un paso por línea.',
+    asOf: 'Fecha de la información',
+    unconfirmed: 'Avisar que no está confirmada en un texto oficial',
+    publish: 'Publicar corrección',
+    saved: 'Guía actualizada',
+    restore: 'Volver al original',
+    restoreQuestion: '¿Descartar la corrección?',
+    restoreEffect: 'La guía vuelve al texto que trae la aplicación.',
+    address: 'Dirección web',
+    linkEffect: 'Cambia en todas las guías que citan este enlace.',
+    linkSaved: 'Enlace actualizado',
+  },
+  decisions: {
+    correctedGuide: 'Guía corregida',
+    restoredGuide: 'Guía devuelta al original',
+    correctedLink: 'Enlace corregido',
+  },
+  problems: {
+    assistantQuotaSpent: 'Ya usaste tus {{limit}} mensajes de hoy',
+    guestMessagesPaused:
+      'Hoy han llegado demasiados mensajes sin cuenta. Entra en la tuya o lee las guías.',
+    sourceNotSecure: 'La dirección tiene que empezar por https://.',
+    guideDateAhead: 'La fecha no puede ser futura.',
+    guideDateBehind: 'La fecha no puede ser anterior a la de la guía original.',
+  } satisfies Wording<AssistantsReason>,
+};

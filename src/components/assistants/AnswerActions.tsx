@@ -1,0 +1,35 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { plainText, type Answer } from '@domain/assistants/reply';
+import { IconButton } from '@/components/ui/IconButton';
+import { toast } from '@/services/feedback';
+
+/** Copies an answer, or reports the guide behind it. The question is never sent to staff. */
+export function AnswerActions({ answer, guideId }: { answer: Answer; guideId: string }) {
+  const { t } = useTranslation();
+  async function copy() {
+    if (await setStringAsync(plainText(answer))) toast(t('assistants.answer.copied'));
+    else toast(t('assistants.answer.notCopied'), 'error');
+  }
+  return (
+    <>
+      <IconButton
+        icon="content-copy"
+        color="muted"
+        label={t('assistants.answer.copy')}
+        onPress={copy}
+      />
+      <IconButton
+        icon="flag-outline"
+        color="muted"
+        label={t('assistants.answer.report')}
+        onPress={() => setIsReporting(true)}
+      />
+      {isReporting && (
+          target={{ kind: 'answer', targetId: guideId }}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </>
+  );
+}

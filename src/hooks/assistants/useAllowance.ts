@@ -1,0 +1,40 @@
+import { getCalendars } from 'expo-localization';
+import { assistantQuota } from '@domain/access/table';
+import type { Allowance } from '@domain/assistants/quota';
+import { HAVANA, isTimeZone } from '@domain/common/time';
+import { useNow } from '@/hooks/useNow';
+import { useRead } from '@/hooks/useRead';
+import { queryClient } from '@/services/cache';
+import { callFunction } from '@/services/functions';
+import { installId } from '@/state/assistants';
+import { useSession } from '@/state/session';
+
+/** What the server needs to count this person's day. */
+export async function asker() {
+  const zone = getCalendars()[0].timeZone ?? '';
+  return {
+    // A phone set by hand can report a bare offset, which has no midnight of its own to follow.
+    timeZone: isTimeZone(zone) ? zone : HAVANA,
+    installId: useSession.getState().account ? null : await installId(),
+  };
+}
+
+/** Today's messages. It is read again when a sign-in or Pro changes the limit. */
+export function useAllowance() {
+  const now = useNow();
+  const { uid, account } = useSession();
+  const key = ['assistants', 'allowance', uid, assistantQuota(account, now)];
+  const { data } = useRead({
+    key,
+    keep: 'passing',
+    load: async () => callFunction('assistantAllowance', await asker()),
+  });
+  return {
+    allowance: data && now >= data.resetsAt ? { ...data, left: data.limit } : data,
+    async setAllowance(latest: Allowance) {
+      // A slow read that began before the message would otherwise put the count back.
+      await queryClient.cancelQueries({ queryKey: key });
+      queryClient.setQueryData(key, latest);
+    },
+  };
+}

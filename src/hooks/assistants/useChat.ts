@@ -1,0 +1,81 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Problem } from '@domain/api/problem';
+import { lastGuideId } from '@domain/assistants/thread';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrite } from '@/hooks/useWrite';
+import { streamReply } from '@/services/assistants';
+import { draftFor, keepDraft } from '@/state/assistants';
+import { asker, useAllowance } from './useAllowance';
+import { refreshThreads, useThread, type ThreadHead } from './useThreads';
+
+/** A question whose answer is on its way, was stopped or failed. */
+export interface Attempt {
+  id: string;
+  question: string;
+  received: string;
+  problem?: Problem;
+}
+
+export function useChat(head: ThreadHead, isNew: boolean) {
+  const { language } = useFormat();
+  const { read, add } = useThread(head, isNew);
+  const { allowance, setAllowance } = useAllowance();
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const stopStream = useRef<() => void>(null);
+  const messages = read.data?.messages ?? [];
+
+  async function exchange({ id, question }: Pick<Attempt, 'id' | 'question'>) {
+    setAttempt({ id, question, received: '' });
+    const { id: threadId, assistant, cooking } = head;
+    const context = { threadId, assistant, cooking, previousGuideId: lastGuideId(messages) };
+    const { stop, ending } = streamReply(
+      { ...(await asker()), ...context, requestId: id, text: question, language },
+      (chunk) => setAttempt((now) => now && { ...now, received: now.received + chunk }),
+    );
+    stopStream.current = stop;
+    const output = await ending;
+    if (!output) return;
+    add({ id, question, reply: output.reply, at: output.at });
+    setAttempt(null);
+    if (draftFor(assistant) === question) keepDraft(assistant, '');
+    AccessibilityInfo.announceForAccessibility(output.reply.text);
+    await setAllowance(output.allowance);
+  }
+
+  const send = useWrite('read', exchange, {
+    onProblem(problem) {
+      setAttempt((now) => now && { ...now, problem });
+      if (problem.reason === 'assistantQuotaSpent') {
+        const { limit, resetsAt } = problem.params ?? {};
+        void setAllowance({ left: 0, limit: Number(limit), resetsAt: Number(resetsAt) });
+      }
+      return true;
+    },
+  });
+
+  useEffect(
+    () => () => {
+      if (stopStream.current) refreshThreads();
+    },
+    [],
+  );
+
+  return {
+    read,
+    messages,
+    allowance,
+    // A stopped answer is still kept by the server, and may come back with the thread.
+    attempt: messages.some(({ id }) => id === attempt?.id) ? null : attempt,
+    isAnswering: send.isBusy,
+    isOffline: send.isOffline,
+    allow: send.allow,
+    ask: (question: string) => send.run({ id: randomUUID(), question }),
+    /** Under the same id, so that it is counted and kept once. */
+    retry: async () => attempt !== null && send.run(attempt),
+    stop: () => stopStream.current?.(),
+  };
+}
+
+export type Chat = ReturnType<typeof useChat>;

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import type { Assistant } from '@domain/assistants/guide';
+import type { Thread } from '@domain/assistants/thread';
+import type { WithId } from '@domain/common/stored';
+import { createStoredState } from '@/services/storage';
+import { useDrafts } from './drafts';
+
+const GUEST_THREADS_KEPT = 15;
+
+const useInstall = createStoredState('device', 'install', { id: '' });
+
+/** What a guest's messages are counted by. */
+export async function installId(): Promise<string> {
+  await useInstall.loaded;
+  if (!useInstall.getState().id) useInstall.setState({ id: randomUUID() });
+  return useInstall.getState().id;
+}
+
+/** What was asked as a guest, newest first. It never leaves the phone, even after a sign-in. */
+export const useGuestThreads = createStoredState('private', 'guestThreads', {
+  threads: [] as WithId<Thread>[],
+});
+
+export function forgetGuestThread(threadId: string): void {
+  useGuestThreads.setState(({ threads }) => ({
+    threads: threads.filter(({ id }) => id !== threadId),
+  }));
+}
+
+export function keepGuestThread(thread: WithId<Thread>): void {
+  useGuestThreads.setState(({ threads }) => ({
+    threads: [thread, ...threads.filter(({ id }) => id !== thread.id)].slice(0, GUEST_THREADS_KEPT),
+  }));
+}
+
+export function draftFor(assistant: Assistant): string {
+  return (useDrafts.getState()[`chat-${assistant}`] as { text: string } | undefined)?.text ?? '';
+}
+
+export function keepDraft(assistant: Assistant, text: string): void {
+  useDrafts.setState({ [`chat-${assistant}`]: text ? { text } : undefined });
+}
