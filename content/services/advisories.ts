@@ -1,11 +1,11 @@
 import type { Localized } from '@domain/common/language';
-import type { Day } from '@domain/common/time';
+import type { Source } from '@domain/migration/source';
 import type { ServiceType } from '@domain/services/forms';
 
 interface Advisory {
   text: Localized;
   sourceName: string;
-  source: { url: string; asOf: Day };
+  source: Source;
 }
 
 const asOf = '2027-01-07';

@@ -7,12 +7,14 @@ import type { CaseNumberProblem } from './caseNumber';
 import { courtNoteForm } from './courtNote';
 
 /** Why USCIS gave no status. None of these uses up the wait. */
-export type AgencyFailure =
-  | 'agencyNotConfigured'
-  | 'agencyUnavailable'
-  | 'agencyBusy'
-  | 'receiptNotRecognised'
-  | 'receiptRejected';
+export const AGENCY_FAILURES = [
+  'agencyNotConfigured',
+  'agencyUnavailable',
+  'agencyBusy',
+  'receiptNotRecognised',
+  'receiptRejected',
+] as const;
+export type AgencyFailure = (typeof AGENCY_FAILURES)[number];
 
 export type CasesReason =
   | CaseNumberProblem

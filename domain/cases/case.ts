@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { refuseInput } from '../api/problem';
 import type { Localized } from '../common/language';
 import { line } from '../common/schemas';
+import { foldedWords } from '../common/text';
 import { HOUR, type Day } from '../common/time';
 import { CASE_KINDS, parseCaseNumber, type CaseNumber } from './caseNumber';
 import type { CourtNote } from './courtNote';
@@ -46,4 +47,11 @@ export const caseForm = z
 /** When USCIS may be asked again, or null if it may be asked now. */
 export function nextRefreshAt(checkedAt: number | null, now: number): number | null {
   return checkedAt !== null && now < checkedAt + REFRESH_WAIT ? checkedAt + REFRESH_WAIT : null;
+}
+
+/** The present status and then the history, newest first. USCIS gives the status no date. */
+export function statusSteps({ title, history }: AgencyStatus): { day?: Day; text: Localized }[] {
+  const [latest, ...earlier] = history;
+  const isRepeated = latest && foldedWords(latest.text.en).join() === foldedWords(title.en).join();
+  return isRepeated ? [{ ...latest, text: title }, ...earlier] : [{ text: title }, ...history];
 }

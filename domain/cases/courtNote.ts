@@ -4,7 +4,7 @@ import { day, line, paragraphs } from '../common/schemas';
 import type { Day } from '../common/time';
 
 export const COURT_NOTE_MAX = 300;
-export const HEARING_PLACE_MAX = 120;
+const HEARING_PLACE_MAX = 120;
 export const COURT_NOTES_KEPT = 20;
 
 /** The court has no API, so its status is only ever what the person wrote down. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { refuseInput } from '../api/problem';
 import { phone } from '../business/phone';
 import { count, day, line, paragraphs } from '../common/schemas';
-import { fullName, recordsForm } from './records';
+import { fullName, recordsForm, type RecordsForm } from './records';
 
 export const SERVICE_TYPES = ['insurance', 'taxes', 'documents', 'migrationAdvice'] as const;
 export type ServiceType = (typeof SERVICE_TYPES)[number];
@@ -15,6 +15,12 @@ export const SERVICE_CHOICES = {
   task: ['translation', 'form', 'certificate', 'powerOfAttorney', 'other'],
   topic: ['adjustment', 'i220a', 'asylum', 'workPermit', 'family', 'citizenship', 'court', 'other'],
 } as const;
+
+export type ChoiceFieldName = keyof typeof SERVICE_CHOICES;
+
+export function isChoiceField(name: string): name is ChoiceFieldName {
+  return name in SERVICE_CHOICES;
+}
 
 const zipCode = line(1, 20).transform(
   (typed, context) =>
@@ -89,3 +95,13 @@ export const requestContent = z.discriminatedUnion('type', [
 ]);
 export type RequestContent = z.output<typeof requestContent>;
 export type RequestType = RequestContent['type'];
+export type RequestField = ServiceField | keyof RecordsForm;
+
+/** What was filled in, in the form's order, which the database does not keep. */
+export function answersOf({ type, formData }: RequestContent): [RequestField, string][] {
+  const given: Partial<Record<RequestField, string | number | null>> = formData;
+  const { shape } = type === 'records' ? recordsForm : serviceForms[type];
+  return (Object.keys(shape) as RequestField[])
+    .map((name): [RequestField, string] => [name, String(given[name] ?? '')])
+    .filter(([, answer]) => answer !== '');
+}

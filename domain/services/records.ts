@@ -9,7 +9,7 @@ import { birthDay } from './birthDay';
 export const AGENCIES = ['uscis', 'cbp', 'ice', 'obim', 'eoir', 'state'] as const;
 export type Agency = (typeof AGENCIES)[number];
 
-export const FULL_NAME_MAX = 150;
+const FULL_NAME_MAX = 150;
 export const RECORDS_WANTED_MAX = 1000;
 export const fullName = line(3, FULL_NAME_MAX);
 

@@ -24,29 +24,35 @@ function ownStep(id: string, status: RequestStatus, at: number): RequestStep {
   return { id, status, at, by: 'owner', message: '', fileNames: [] };
 }
 
+async function refusePastOpenLimit(transaction: Transaction, uid: string): Promise<void> {
+  const open = serviceRequests.where('userId', '==', uid).where('status', 'in', OPEN_STATUSES);
+  if ((await transaction.get(open.count())).data().count >= OPEN_REQUESTS_MAX) {
+    throw new Refusal('tooManyRequests', { max: OPEN_REQUESTS_MAX });
+  }
+}
+
+/** After a lost reply the form may be corrected and sent again: it replaces an untouched request. */
 export const submitRequest = callable(
   'submitRequest',
   ({ requestId, content, fileIds }, { uid, now }) =>
     db.runTransaction(async (transaction) => {
-      const earlier = await transaction.get(serviceRequests.doc(requestId));
-      if (earlier.exists) {
-        ownRequest(earlier, uid);
-        return;
-      }
-      const open = serviceRequests.where('userId', '==', uid).where('status', 'in', OPEN_STATUSES);
-      if ((await transaction.get(open.count())).data().count >= OPEN_REQUESTS_MAX) {
-        throw new Refusal('tooManyRequests', { max: OPEN_REQUESTS_MAX });
-      }
-      const step = ownStep('submission', 'submitted', now);
-      transaction.create(earlier.ref, {
+      const snapshot = await transaction.get(serviceRequests.doc(requestId));
+      const earlier = snapshot.exists ? ownRequest(snapshot, uid) : null;
+      if (earlier && earlier.status !== 'submitted') return;
+      if (!earlier) await refusePastOpenLimit(transaction, uid);
+
+      const step = ownStep('submission', 'submitted', earlier?.createdAt ?? now);
+      transaction.set(snapshot.ref, {
         ...content,
         userId: uid,
         status: step.status,
         attachments: await claimAttachments(transaction, fileIds, uid),
         timeline: [step],
-        createdAt: now,
-        updatedAt: now,
+        createdAt: step.at,
+        updatedAt: step.at,
       });
+      const dropped = earlier?.attachments.filter(({ id }) => !fileIds.includes(id));
+      dropped?.forEach(({ id }) => deleteFile(transaction, id));
       tellOwner(transaction, requestId, uid, step);
     }),
 );

@@ -1,3 +1,118 @@
 import type { cases as spanish } from '../es/cases';
 
-export const cases: typeof spanish = {};
+export const cases: typeof spanish = {
+  title: 'My cases',
+  details: 'Case details',
+  seeDetails: 'See details',
+  empty: {
+    title: 'You track no case yet',
+    message: 'Add yours or a relative’s. In the app, only you see the numbers.',
+  },
+  kinds: {
+    agency: {
+      tab: 'USCIS receipt',
+      body: 'USCIS',
+      unnamed: 'USCIS case',
+      number: 'Receipt number',
+      hint: 'It is on your USCIS notice. For example, IOE0123456789.',
+      noStatus: 'We do not have its status yet.',
+      history: 'History from USCIS',
+      source: 'USCIS case status',
+    },
+    court: {
+      tab: 'Court',
+      body: 'Court',
+      unnamed: 'Court case',
+      number: 'A-number',
+      hint: 'It is on your court papers. For example, A123-456-789.',
+      noStatus:
+        'The court does not give us the status. Check its page or phone line and note it here.',
+      history: 'Your notes',
+      source: 'Court case information (EOIR)',
+    },
+  },
+  add: {
+    title: 'Add a case',
+    nickname: 'Case nickname',
+    nicknameExample: 'Mom’s green card',
+    save: 'Save case',
+    done: 'Case saved',
+  },
+  form: 'Form {{form}}',
+  submittedOn: 'Filed on {{day}}',
+  checkedAt: 'Checked: {{when}}',
+  refresh: 'Refresh',
+  refreshed: 'Status updated',
+  unchanged: 'No change since the last check',
+  waitUntil: 'You can refresh at {{time}}',
+  waitUntil_one: 'You can refresh at {{time}}',
+  waitUntilTomorrow: 'You can refresh tomorrow at {{time}}',
+  waitUntilTomorrow_one: 'You can refresh tomorrow at {{time}}',
+  openOfficial: 'Open the official page',
+  call: 'Call {{phone}}',
+  copyNumber: 'Copy the number',
+  numberCopied: 'Number copied',
+  rename: 'Change the nickname',
+  remove: {
+    action: 'Remove the case',
+    title: 'Remove this case?',
+    message:
+      'It is deleted from Orillas, with its notes. Your case with the government stays as it is.',
+    done: 'Case removed',
+  },
+  court: {
+    refresh: 'Check and take a note',
+    lookUp: '1. Ask the court',
+    howToLookUp:
+      'We copy the number for you to paste. The page also asks for your nationality, and it does not show bond hearings.',
+    warningTitle: 'The court’s papers prevail',
+    warning: 'If they say something else, go by them. Missing a hearing can bring a removal order.',
+    writeDown: '2. Note what it says',
+    status: 'Case status',
+    statusExample: 'Case pending, with a hearing',
+    hearingDay: 'Next hearing',
+    hearingTime: 'Time',
+    hearingTimeHint: 'The court’s local time, such as 8:30 AM.',
+    hearingPlace: 'Place',
+    noHearing: 'I have no hearing',
+    save: 'Save note',
+    saved: 'Note saved',
+    ownNote: 'Your note of {{day}} · not official',
+  },
+  hearing: {
+    title: 'Hearing you noted',
+    today: 'Today',
+    inDays: 'In {{count, number}} days',
+    inDays_one: 'Tomorrow',
+    passed: 'This date has passed. Check with the court and note what comes next.',
+    add: 'Add to calendar',
+    noReminders:
+      'Orillas will not remind you. Open the file with your calendar and check the time and the alarms.',
+    fileName: 'hearing-{{day}}.ics',
+    eventTitle: 'Immigration court hearing',
+    eventDetails:
+      'A date that you noted, in the court’s local time. Confirm it in your papers, at {{url}} or on {{phone}}.',
+  },
+  problems: {
+    receiptFormat: 'It has 3 letters and 10 digits, like IOE0123456789.',
+    courtNumberFormat: 'It has 9 digits, like A123-456-789.',
+    courtNumberNeedsZero: 'You typed 8 digits. If your A-number has 8, put a 0 first.',
+    caseAlreadyAdded: 'This case is already on your list.',
+    tooManyCases: 'You can track up to {{max}} cases. Remove one to add another.',
+    refreshTooSoon: 'This case was checked less than 6 hours ago.',
+    refreshUnderWay: 'We are already checking this case. Wait a moment.',
+    courtCannotBeAsked: 'The court does not give us the status. Check its page or phone line.',
+    agencyNotConfigured:
+      'Orillas has no access to the USCIS system. Check your case on its official page.',
+    agencyUnavailable:
+      'We could not check with USCIS. Try again whenever you like, or use its official page.',
+    agencyBusy: 'USCIS is getting many requests. Try later, or use its official page.',
+    receiptNotRecognised:
+      'USCIS gave no information on this number. That does not mean the case does not exist: some are not shown online. Check the number or call USCIS.',
+    receiptRejected:
+      'USCIS did not accept this number’s format. Compare it with your notice, above all the 3 letters.',
+    hearingTimeFormat: 'Write the time like 8:30 AM or 13:00.',
+    hearingTimeAmbiguous: 'That would be before dawn. If it is in the afternoon, write PM.',
+    hearingNeedsDay: 'Choose the day of the hearing too.',
+  },
+};

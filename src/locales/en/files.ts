@@ -6,6 +6,7 @@ export const files: typeof spanish = {
   removePhoto: 'Remove photo',
   uploading: 'Uploading: {{percent}}',
   waitForPhoto: 'Wait for the photo to finish uploading.',
+  handOverFailed: 'The phone could not make or share the file. Try again.',
   problems: {
     fileEmpty: 'The file is empty. Choose another.',
     fileTooLarge: 'It is over {{max}} MB. Shrink it or split it into parts.',

@@ -7,6 +7,7 @@ export const files = {
   removePhoto: 'Quitar foto',
   uploading: 'Subiendo: {{percent}}',
   waitForPhoto: 'Espera a que termine de subir la foto.',
+  handOverFailed: 'El teléfono no pudo crear o compartir el archivo. Prueba otra vez.',
   problems: {
     fileEmpty: 'El archivo está vacío. Elige otro.',
     fileTooLarge: 'Pesa más de {{max}} MB. Redúcelo o divídelo en partes.',

@@ -47,6 +47,18 @@ describe('submitRequest', () => {
     });
   });
 
+  it('takes a correction that is sent after a lost reply', async () => {
+    const wrongFile = await newFile();
+    const requestId = await submit(owner, { fileIds: [wrongFile] });
+    const content = { type: 'insurance', formData: { ...insuranceForm, householdSize: '4' } };
+    await call('submitRequest', { requestId, content, fileIds: [] }, owner);
+    expect(await stored(requestId)).toMatchObject({
+      formData: { householdSize: 4 },
+      attachments: [],
+    });
+    expect(await canOpen(wrongFile)).toBe(false);
+  });
+
   it('tracks a records request like any other', async () => {
     const requestId = await submit(owner, { type: 'records', formData: recordsValues });
     expect(await stored(requestId)).toMatchObject({

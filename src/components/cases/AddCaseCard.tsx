@@ -1,0 +1,64 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { caseForm } from '@domain/cases/case';
+import { CASE_KINDS, type CaseKind } from '@domain/cases/caseNumber';
+import { Form, TextField } from '@/components/forms/fields';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Segmented';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { CASES } from '@/hooks/cases/useCases';
+import { useForm } from '@/hooks/useForm';
+import { useCall } from '@/hooks/useWrite';
+
+const BLANK = { kind: 'agency' as CaseKind, number: '', nickname: '' };
+
+export function AddCaseCard({ onRefreshDue }: { onRefreshDue(caseId: string): void }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    schema: caseForm,
+    initial: BLANK,
+    draft: 'newCase',
+    onSubmit: (parsed): unknown => add.run({ caseId: randomUUID(), form: parsed }),
+  });
+  const add = useCall('addCase', {
+    refresh: [CASES],
+    done: t('cases.add.done'),
+    onProblem: form.showProblem,
+    onDone({ isRefreshDue }, { caseId }) {
+      Keyboard.dismiss();
+      form.discardDraft();
+      form.resetForm({ values: BLANK });
+      if (isRefreshDue) onRefreshDue(caseId);
+    },
+  });
+
+  const { kind } = form.values;
+  return (
+    <TitledCard title={t('cases.add.title')}>
+      <Form form={form}>
+        <Segmented
+          options={CASE_KINDS.map((value) => ({ value, label: t(`cases.kinds.${value}.tab`) }))}
+          value={kind}
+          onChange={(chosen) => form.setFieldValue('kind', chosen)}
+        />
+        <TextField
+          name="number"
+          label={t(`cases.kinds.${kind}.number`)}
+          hint={t(`cases.kinds.${kind}.hint`)}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={form.submitForm}
+        />
+        <TextField
+          optional
+          name="nickname"
+          label={t('cases.add.nickname')}
+          placeholder={t('cases.add.nicknameExample')}
+        />
+        <Button label={t('cases.add.save')} write={add} onPress={form.submitForm} />
+      </Form>
+    </TitledCard>
+  );
+}

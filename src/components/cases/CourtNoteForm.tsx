@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COURT_NOTE_MAX, courtNoteForm } from '@domain/cases/courtNote';
+import { DateField, Form, TextField } from '@/components/forms/fields';
+import { Button } from '@/components/ui/Button';
+import { CASES, type TrackedCase } from '@/hooks/cases/useCases';
+import { useForm } from '@/hooks/useForm';
+import { useCall } from '@/hooks/useWrite';
+
+const NO_HEARING = { hearingDay: null, hearingTime: '', hearingPlace: '' };
+
+export function CourtNoteForm({ tracked }: { tracked: TrackedCase }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [noteId] = useState(randomUUID);
+  // The hearing carries over, so that a new note never drops it unseen.
+  const { hearingDay, hearingTime, hearingPlace } = tracked.notes[0] ?? NO_HEARING;
+  const form = useForm({
+    schema: courtNoteForm,
+    initial: { status: '', hearingDay, hearingTime, hearingPlace },
+    draft: `courtNote:${tracked.id}`,
+    onSubmit: (note): unknown => save.run({ caseId: tracked.id, noteId, note }),
+  });
+  const save = useCall('noteCourtStatus', {
+    refresh: [CASES],
+    done: t('cases.court.saved'),
+    onDone() {
+      form.discardDraft();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Form form={form}>
+      <TextField
+        name="status"
+        label={t('cases.court.status')}
+        placeholder={t('cases.court.statusExample')}
+        lines={2}
+        max={COURT_NOTE_MAX}
+      />
+      <DateField optional name="hearingDay" label={t('cases.court.hearingDay')} />
+      {form.values.hearingDay || form.errors.hearingDay ? (
+        <>
+          <TextField
+            optional
+            name="hearingTime"
+            label={t('cases.court.hearingTime')}
+            hint={t('cases.court.hearingTimeHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <TextField optional name="hearingPlace" label={t('cases.court.hearingPlace')} />
+          <Button
+            compact
+            variant="ghost"
+            icon="calendar-remove-outline"
+            label={t('cases.court.noHearing')}
+            onPress={() => form.setValues({ ...form.values, ...NO_HEARING })}
+          />
+        </>
+      ) : null}
+      <Button label={t('cases.court.save')} write={save} onPress={form.submitForm} />
+    </Form>
+  );
+}

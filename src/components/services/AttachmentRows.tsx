@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MEGABYTE, type UploadedFile } from '@domain/files/files';
+import { UploadProgress } from '@/components/files/UploadProgress';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { TOUCH_TARGET } from '@/constants/layout';
+import type { AttachmentUploads, PendingFile } from '@/hooks/services/useAttachmentUploads';
+import { useFormat } from '@/hooks/useFormat';
+import { useWrite } from '@/hooks/useWrite';
+import { explain } from '@/locales';
+import { downloadAttachment } from '@/services/files';
+import { shareFile } from '@/services/shareFile';
+
+export function AttachedRow({ file, onRemove }: { file: UploadedFile; onRemove?(): unknown }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, name, mediaType, bytes } = file;
+  const open = useWrite('manageOwn', async () =>
+    shareFile(name, mediaType, await downloadAttachment(id)),
+  );
+  const size =
+    bytes < MEGABYTE
+      ? `${format.number(Math.ceil(bytes / 1024))} KB`
+      : `${format.number(bytes / MEGABYTE, 1)} MB`;
+  return (
+    <Row gap={0}>
+      <Touchable
+        aria-label={t('services.attachments.open', { name })}
+        aria-busy={open.isBusy}
+        onPress={() => open.run()}
+        style={styles.file}
+      >
+        <IconDisc
+          icon={mediaType === 'application/pdf' ? 'file-document-outline' : 'image-outline'}
+          size={38}
+        />
+        <Stack gap={0} grow>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {open.isBusy ? t('services.attachments.downloading') : size}
+          </Text>
+        </Stack>
+      </Touchable>
+      {onRemove && (
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('services.attachments.remove', { name })}
+          onPress={onRemove}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function PendingRow({ file, uploads }: { file: PendingFile; uploads: AttachmentUploads }) {
+  const { t } = useTranslation();
+  const { name, problem } = file;
+  return (
+    <Row gap={0}>
+      <Row role={problem ? 'alert' : undefined} style={styles.file}>
+        <IconDisc
+          icon={problem ? 'file-alert-outline' : 'upload-outline'}
+          tone={problem ? 'danger' : 'brand'}
+          size={38}
+        />
+        <Stack gap={0} grow>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          {problem ? (
+            <Text variant="caption" color="danger">
+              {t('services.attachments.notAttached', { why: explain(problem) })}
+            </Text>
+          ) : (
+            <UploadProgress value={file.progress} />
+          )}
+        </Stack>
+      </Row>
+      {file.state === 'failed' && (
+        <IconButton
+          icon="refresh"
+          color="brand"
+          label={t('services.attachments.retry', { name })}
+          onPress={() => uploads.retry(file)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        color="muted"
+        label={t('services.attachments.remove', { name })}
+        onPress={() => uploads.dismiss(file)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+});

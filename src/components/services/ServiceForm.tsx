@@ -1,0 +1,115 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { SERVICE_ADVISORIES } from '@content/services/advisories';
+import type { UploadedFile } from '@domain/files/files';
+import { fieldsOf, requestContent, serviceForms, type ServiceType } from '@domain/services/forms';
+import { Form } from '@/components/forms/fields';
+import { SourceLink } from '@/components/migration/OfficialSource';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Field } from '@/components/ui/Field';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAttachmentUploads } from '@/hooks/services/useAttachmentUploads';
+import { useSubmitRequest } from '@/hooks/services/useSubmitRequest';
+import { useForm } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
+import { useCall } from '@/hooks/useWrite';
+import { toast } from '@/services/feedback';
+import { AttachmentPicker } from './AttachmentPicker';
+import { AttachedRow } from './AttachmentRows';
+import { TYPE_LOOKS } from './looks';
+import { ServiceInput } from './ServiceInput';
+
+export function ServiceForm({ type }: { type: ServiceType }) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const scroll = useRef<ScrollView>(null);
+  const fields = fieldsOf(type);
+  const advisory = SERVICE_ADVISORIES[type];
+
+  const form = useForm({
+    schema: serviceForms[type],
+    draft: `service:${type}`,
+    initial: {
+      ...Object.fromEntries(fields.map((name) => [name, name === 'deadline' ? null : ''])),
+      requestId: randomUUID(),
+      attachments: [] as UploadedFile[],
+    },
+    onSubmit: (formData, typed): unknown =>
+      submit.run({
+        requestId: typed.requestId,
+        content: requestContent.parse({ type, formData }),
+        fileIds: typed.attachments.map(({ id }) => id),
+      }),
+  });
+  const submit = useSubmitRequest(form.discardDraft);
+
+  const { attachments } = form.values;
+  const changeAttachments = (change: (files: UploadedFile[]) => UploadedFile[]) =>
+    form.setValues((values) => ({ ...values, attachments: change(values.attachments) }));
+  const uploads = useAttachmentUploads(attachments.length, (file) =>
+    changeAttachments((files) => [...files, file]),
+  );
+  const discard = useCall('discardUpload', {
+    onDone: (_, { fileId }) =>
+      changeAttachments((files) => files.filter(({ id }) => id !== fileId)),
+  });
+
+  async function send() {
+    if (!(await form.passes(fields))) {
+      scroll.current?.scrollTo({ y: 0 });
+      toast(t('services.form.incomplete'), 'error');
+    } else if (uploads.isUnfinished) {
+      scroll.current?.scrollToEnd();
+      toast(t('services.attachments.unfinished'), 'error');
+    } else {
+      await form.submitForm();
+    }
+  }
+
+  return (
+    <Screen
+      title={t(`services.types.${type}.name`)}
+      leading="close"
+      surface="card"
+      scrollRef={scroll}
+      footer={
+        <Button variant="accent" label={t('services.form.send')} write={submit} onPress={send} />
+      }
+    >
+      <Form form={form}>
+        <Stack gap={16}>
+          <Row gap={12}>
+            <IconDisc {...TYPE_LOOKS[type]} />
+            <Text variant="small" color="muted" grow>
+              {t('services.form.privacy')}
+            </Text>
+          </Row>
+          {advisory && (
+            <Callout title={t('services.form.before')} message={advisory.text[language]}>
+              <SourceLink name={advisory.sourceName} source={advisory.source} />
+            </Callout>
+          )}
+          {fields.map((name) => (
+            <ServiceInput key={name} name={name} />
+          ))}
+          <Field optional label={t('services.attachments.title')}>
+            {attachments.map((file) => (
+              <AttachedRow
+                key={file.id}
+                file={file}
+                onRemove={() => discard.run({ fileId: file.id })}
+              />
+            ))}
+            <AttachmentPicker uploads={uploads} attachedCount={attachments.length} />
+          </Field>
+        </Stack>
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { CASES_MAX, type Case } from '@domain/cases/case';
+import type { WithId } from '@domain/common/stored';
+import { useRead } from '@/hooks/useRead';
+import { readList } from '@/services/database';
+import { useSession } from '@/state/session';
+
+export const CASES = ['cases'];
+
+export type TrackedCase = WithId<Case>;
+
+/** Oldest first, so that a new case appears right above the form that added it. */
+export function useCases() {
+  const uid = useSession((session) => session.uid);
+  return useRead({
+    key: CASES,
+    keep: 'private',
+    async load() {
+      const own = await readList<Case>('cases', {
+        where: [['userId', '==', uid]],
+        limit: CASES_MAX,
+      });
+      return own.sort((a, b) => a.createdAt - b.createdAt);
+    },
+  });
+}
+
+export function useCase(caseId: string) {
+  const read = useCases();
+  return { ...read, data: read.data && (read.data.find(({ id }) => id === caseId) ?? null) };
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { SERVICE_TYPES, type ServiceType } from '@domain/services/forms';
+import { TYPE_LOOKS } from '@/components/services/looks';
+import { NumberedSteps } from '@/components/services/NumberedSteps';
+import { Divider } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Tile, TileGrid } from '@/components/ui/Tile';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { useOpenRequestCount } from '@/hooks/services/useOpenRequestCount';
+import { useMyRequests } from '@/hooks/services/useRequests';
+import { requireAccess } from '@/navigation/gate';
+import type { ScreenProps } from '@/navigation/route';
+
+export function ServicesScreen({ navigation }: ScreenProps<'Services'>) {
+  const { t } = useTranslation();
+  const openCount = useOpenRequestCount();
+  const awaitingAnswer = useMyRequests().data?.filter(({ status }) => status === 'needsInfo');
+
+  async function start(type: ServiceType) {
+    if (await requireAccess('participate', t('services.signInReason')))
+      navigation.navigate('ServiceForm', { type });
+  }
+
+  async function openMine() {
+    if (await requireAccess('manageOwn', t('services.signInReason')))
+      navigation.navigate('MyRequests');
+  }
+
+  return (
+    <Screen header="brand" title={t('services.title')} subtitle={t('services.subtitle')}>
+      <ListGroup>
+        <ListRow
+          icon="clipboard-text-clock-outline"
+          title={t('services.mine.title')}
+          detail={
+            openCount > 0
+              ? t('services.mine.open', { count: openCount })
+              : t('services.mine.detail')
+          }
+          onPress={openMine}
+        />
+        {awaitingAnswer?.map(({ id, type }) => (
+          <ListRow
+            key={id}
+            icon="message-alert-outline"
+            tone="solid"
+            title={t('services.mine.awaitsYou')}
+            detail={t(`services.types.${type}.name`)}
+            onPress={() => navigation.navigate('ServiceRequest', { requestId: id })}
+          />
+        ))}
+      </ListGroup>
+      <TileGrid>
+        {SERVICE_TYPES.map((type) => (
+          <Tile
+            key={type}
+            {...TYPE_LOOKS[type]}
+            title={t(`services.types.${type}.name`)}
+            detail={t(`services.types.${type}.detail`)}
+            onPress={() => start(type)}
+          />
+        ))}
+      </TileGrid>
+      <ListGroup>
+        <ListRow
+          {...TYPE_LOOKS.records}
+          title={t('services.types.records.name')}
+          detail={t('services.types.records.detail')}
+          onPress={() => navigation.navigate('RecordsRequest')}
+        />
+      </ListGroup>
+      <TitledCard title={t('services.how.title')}>
+        <NumberedSteps
+          steps={[t('services.how.ask'), t('services.how.review'), t('services.how.follow')]}
+        />
+        <Divider />
+        <Text variant="caption" color="muted">
+          {t('services.how.notGovernment')}
+        </Text>
+      </TitledCard>
+    </Screen>
+  );
+}
