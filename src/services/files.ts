@@ -52,7 +52,8 @@ function exchange(path: string, { headers = {}, bytes, onProgress, signal }: Tra
   });
 }
 
-function transfer(path: string, terms: Transfer = {}): Promise<Uint8Array<ArrayBuffer>> {
+/** Calls a plain HTTPS function as the signed-in person, and gives the bytes of its reply. */
+export function transfer(path: string, terms: Transfer = {}): Promise<Uint8Array<ArrayBuffer>> {
   async function send() {
     const headers = { ...terms.headers, ...(await authorization()) };
     const { status, response } = await exchange(path, { ...terms, headers });
