@@ -2,15 +2,16 @@ import * as z from 'zod';
 import { line } from '../common/schemas';
 import { excerpt } from '../common/text';
 import { fileId } from '../files/files';
-import { plainText, type Block } from './richText';
 import type { Breach } from '../moderation/reports';
+import { parseRichText, plainText, type Block } from './richText';
+import { tidyRichText } from './tidy';
 
 export const POST_CATEGORIES = ['story', 'recipe', 'migration', 'opinion'] as const;
 export type PostCategory = (typeof POST_CATEGORIES)[number];
 export type PostStatus = 'draft' | 'published' | 'removed';
 
 export const POST_TITLE_MAX = 120;
-export const POST_TEXT_MAX = 20_000;
+const POST_TEXT_MAX = 20_000;
 /** Room for the longest text with Word's markup around it. */
 export const POST_HTML_MAX = 200_000;
 export const POST_LINKS_MAX = 15;
@@ -25,11 +26,27 @@ export const postContent = z.object({
 });
 export type PostContent = z.output<typeof postContent>;
 
-/** What publishing asks of the title and of the body's plain text. */
+/** The editor's HTML as it will be published. */
+export function blocksOf(bodyHtml: string): Block[] {
+  return tidyRichText(parseRichText(bodyHtml));
+}
+
+/** What publishing asks of the title and of the body, which is given as its plain text. */
 export const publishable = z.object({
   title: line(5, POST_TITLE_MAX),
-  body: z.string().min(50).max(POST_TEXT_MAX),
+  bodyHtml: z.string().min(50).max(POST_TEXT_MAX),
 });
+
+export const publishableContent = z
+  .object({
+    title: z.string(),
+    bodyHtml: z.string().overwrite((html) => plainText(blocksOf(html))),
+  })
+  .pipe(publishable);
+
+export function isBlank({ title, bodyHtml }: PostContent): boolean {
+  return !title.trim() && blocksOf(bodyHtml).length === 0;
+}
 
 /** posts/{id}: all that a list needs. The text is apart, so that a feed stays light. */
 export interface Post extends Omit<PostContent, 'bodyHtml'> {

@@ -1,6 +1,6 @@
 import { Refusal } from '@domain/api/problem';
-import { ALLOWED_TAGS, parseRichText, type Block } from '@domain/blog/richText';
-import { tidyRichText } from '@domain/blog/tidy';
+import { blocksOf } from '@domain/blog/post';
+import { ALLOWED_TAGS, type Block } from '@domain/blog/richText';
 import type { IOptions } from 'sanitize-html';
 
 const NESTING_MAX = 100;
@@ -49,9 +49,9 @@ export async function cleanBody(bodyHtml: string): Promise<Block[]> {
   const allowed = sanitizeHtml(bodyHtml, {
     ...ALLOW_LIST,
     onOpenTag: () => {
-      if (++depth > NESTING_MAX) throw new Refusal('invalid', undefined, 'body');
+      if (++depth > NESTING_MAX) throw new Refusal('invalid', undefined, 'bodyHtml');
     },
     onCloseTag: () => depth--,
   });
-  return tidyRichText(parseRichText(allowed));
+  return blocksOf(allowed);
 }

@@ -1,7 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ParsedInput } from '@domain/api/calls';
 import { Refusal } from '@domain/api/problem';
-import { postPath } from '@domain/blog/post';
 import { deleteCommentsOn } from '../comments/writing';
 import { deleteFile, setFilePublic } from '../files/claims';
 import { notify, retract } from '../inbox/notices';
@@ -58,7 +57,7 @@ export function takeDown(
       event: 'postRemoved',
       subject: post.title,
       params: { breach: reason },
-      path: `/${postPath(postId)}`,
+      path: `/write/${postId}`,
       at: staff.now,
     });
   });

@@ -91,12 +91,16 @@ export async function saveDraft(input: PostInput, author: Member): Promise<void>
 }
 
 async function refuseUnfit(title: string, blocks: Block[]): Promise<void> {
-  const { body } = parseOrRefuse(publishable, { title, body: plainText(blocks) });
+  const words = plainText(blocks);
+  parseOrRefuse(publishable, { title, bodyHtml: words });
   const linked = blocks
     .flatMap(({ spans }) => spans)
     .filter(({ href, text }) => href && href !== text);
   const addresses = new Set(linked.map(({ href }) => href));
-  await screenText({ title, body: [body, ...addresses].join('\n') }, { maxLinks: POST_LINKS_MAX });
+  await screenText(
+    { title, bodyHtml: [words, ...addresses].join('\n') },
+    { maxLinks: POST_LINKS_MAX },
+  );
 }
 
 export async function publish(input: PostInput, author: Member): Promise<void> {

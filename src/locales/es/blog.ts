@@ -1,1 +1,110 @@
-export const blog = {};
+import type { BlogReason } from '@domain/blog/calls';
+import type { Wording } from '../wording';
+
+export const blog = {
+  post: 'Publicación',
+  posts: 'Publicaciones',
+  write: 'Escribir',
+  writePost: 'Escribir publicación',
+  signInToWrite: 'Entra para escribir en el blog.',
+  invitation: 'Cuenta tu historia o comparte una receta de casa.',
+  emptyTitle: 'Aún no hay publicaciones',
+  nothingBy: 'Lo que publique {{name}} aparecerá aquí.',
+  minutes: '{{minutes}} min de lectura',
+  edited: '{{day}} · editada',
+  categories: {
+    story: 'Historia',
+    recipe: 'Receta',
+    migration: 'Migración',
+    opinion: 'Opinión',
+  },
+  filters: {
+    all: 'Todo',
+    following: 'Siguiendo',
+    story: 'Historias',
+    recipe: 'Recetas',
+    migration: 'Migración',
+    opinion: 'Opinión',
+  },
+  edit: 'Editar publicación',
+  delete: 'Eliminar publicación',
+  deleteQuestion: '¿Eliminar esta publicación?',
+  deleteEffect: 'Se borran el texto, la portada y los comentarios. No podrás recuperarlos.',
+  deleted: 'Publicación eliminada',
+  remove: 'Retirar publicación',
+  follow: {
+    action: 'Seguir',
+    done: 'Te avisaremos cuando publique.',
+    signInReason: 'Entra para seguir a quienes te gusta leer.',
+    emptyTitle: 'Aquí verás a quienes sigues',
+    emptyMessage: 'Toca «Seguir» en una publicación que te guste. Nadie más ve a quién sigues.',
+    discover: 'Descubrir autores',
+  },
+  mine: {
+    title: 'Mis publicaciones',
+    privacy: 'Tus borradores solo los ves tú.',
+    seeAll: 'Ver todas mis publicaciones',
+    untitled: 'Sin título',
+    unsent: 'Cambios solo en este teléfono',
+    menu: 'Opciones de «{{title}}»',
+    discard: 'Descartar cambios',
+    discardQuestion: '¿Descartar los cambios?',
+    discardEffect: 'Se pierde lo que solo está guardado en este teléfono.',
+    states: {
+      draft: 'Borrador',
+      published: 'Publicada',
+      removed: 'Retirada',
+    },
+  },
+  editor: {
+    title: 'Título',
+    titleHint: '¿De qué trata?',
+    body: 'Texto',
+    bodyHint: 'Escribe aquí tu texto, o pégalo desde Word o WhatsApp.',
+    autosaved: 'Guardado en el teléfono',
+    formats: {
+      bold: 'Negrita',
+      italic: 'Cursiva',
+      heading: 'Subtítulo',
+      bulletList: 'Lista',
+      orderedList: 'Lista numerada',
+      blockquote: 'Cita',
+    },
+    undo: 'Deshacer',
+    link: {
+      title: 'Enlace',
+      address: 'Dirección web',
+      apply: 'Poner enlace',
+      remove: 'Quitar enlace',
+      selectFirst: 'Marca primero las palabras que llevarán el enlace.',
+    },
+    review: 'Revisa y publica',
+    category: 'Categoría',
+    cover: 'Portada',
+    preview: 'Así se verá',
+    publicNote:
+      'Saldrá firmada como «{{name}}» y cualquiera podrá leerla, también fuera de Orillas.',
+    saveDraft: 'Guardar borrador',
+    draftSaved: 'Borrador guardado en tu perfil',
+    keptOnPhone: 'Tus cambios quedan en este teléfono. Retómalos desde tu perfil.',
+    publish: 'Publicar',
+    published: '¡Ya está publicada!',
+    update: 'Publicar cambios',
+    updated: 'Cambios publicados',
+  },
+  decisions: {
+    removed: 'Publicación retirada',
+  },
+  notices: {
+    published: '{{author}} publicó algo nuevo',
+  },
+  problems: {
+    postRemoved:
+      'El equipo de moderación retiró esta publicación. Ya no es pública ni se puede editar.',
+    postAlreadyPublished: 'Ya está publicada. Ábrela en el editor y publica los cambios.',
+    tooManyDrafts:
+      'Ya tienes {{max, number}} borradores, así que este queda solo en el teléfono. Publica o elimina alguno.',
+    tooManyFollows:
+      'Puedes seguir hasta {{max, number}} personas. Deja de seguir a alguna primero.',
+  } satisfies Wording<BlogReason>,
+};

@@ -41,14 +41,14 @@ describe('writing', () => {
     const ending = (markup) => ({ bodyHtml: newPost().bodyHtml + markup });
     expect(await problemWith({ title: 'Hoy' })).toEqual(['title', 'tooShort']);
     expect(await problemWith({ bodyHtml: `<script>${'x'.repeat(99)}</script>` })).toEqual([
-      'body',
+      'bodyHtml',
       'required',
     ]);
-    expect(await problemWith(ending('palabra '.repeat(2600)))).toEqual(['body', 'tooLong']);
+    expect(await problemWith(ending('palabra '.repeat(2600)))).toEqual(['bodyHtml', 'tooLong']);
     expect(await problemWith({ title: 'Un día de p1nga' })).toEqual(['title', 'profanity']);
-    expect(await problemWith(ending('<p>mier<b>da</b></p>'))).toEqual(['body', 'profanity']);
+    expect(await problemWith(ending('<p>mier<b>da</b></p>'))).toEqual(['bodyHtml', 'profanity']);
     expect(await problemWith(ending('<a href="https://bit.ly/x">aquí</a>'))).toEqual([
-      'body',
+      'bodyHtml',
       'spamHiddenLink',
     ]);
     expect(await outcome(published(author, { coverId: await newCover(await newMember()) }))).toBe(

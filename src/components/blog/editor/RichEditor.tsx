@@ -1,0 +1,81 @@
+import {
+  BlockquoteBridge,
+  BoldBridge,
+  BulletListBridge,
+  CoreBridge,
+  HardBreakBridge,
+  HeadingBridge,
+  HistoryBridge,
+  ItalicBridge,
+  LinkBridge,
+  ListItemBridge,
+  OrderedListBridge,
+  RichText,
+  StrikeBridge,
+  UnderlineBridge,
+  useBridgeState,
+  useEditorBridge,
+  type EditorBridge,
+} from '@10play/tentap-editor';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useColors } from '@/context/theme';
+import { FormatBar } from './FormatBar';
+import { editorCss, TOGGLES, type RichEditorProps } from './richEditing';
+
+// Only what a post can keep. With no image bridge, a paste can't make the phone fetch anything.
+const BRIDGES = [
+  BlockquoteBridge,
+  BoldBridge,
+  BulletListBridge,
+  HardBreakBridge,
+  HeadingBridge,
+  HistoryBridge,
+  ItalicBridge,
+  LinkBridge,
+  ListItemBridge,
+  OrderedListBridge,
+  StrikeBridge,
+  UnderlineBridge,
+];
+
+export function RichEditor({ initialHtml, label, onChange }: RichEditorProps) {
+  const colors = useColors();
+  const css = editorCss(colors, useWindowDimensions().fontScale);
+  const editor: EditorBridge = useEditorBridge({
+    initialContent: initialHtml,
+    bridgeExtensions: useMemo(() => [...BRIDGES, CoreBridge.configureCSS(css)], [css]),
+    theme: useMemo(() => ({ webview: { backgroundColor: colors.card } }), [colors]),
+    disableColorHighlight: true,
+    onChange: () => void editor.getHTML().then(onChange),
+  });
+  const state = useBridgeState(editor);
+
+  // The page reads its style once, and the phone may turn dark while someone writes.
+  const restyle = useEffectEvent((sheet: string) => state.isReady && editor.injectCSS(sheet));
+  useEffect(() => void restyle(css), [css]);
+
+  return (
+    <>
+      {/* The style sheet already follows the phone's text size, which Android would apply twice. */}
+      <RichText editor={editor} aria-label={label} textZoom={100} />
+      <FormatBar
+        active={{
+          bold: state.isBoldActive,
+          italic: state.isItalicActive,
+          heading: state.headingLevel !== undefined,
+          bulletList: state.isBulletListActive,
+          orderedList: state.isOrderedListActive,
+          blockquote: state.isBlockquoteActive,
+        }}
+        link={state.activeLink}
+        canLink={state.canSetLink || state.isLinkActive}
+        onToggle={(format) =>
+          format === 'heading' ? editor.toggleHeading(2) : editor[TOGGLES[format]]()
+        }
+        onLink={editor.setLink}
+        onUndo={editor.undo}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { POST_TITLE_MAX } from '@domain/blog/post';
+import { TextField, useFormValue } from '@/components/forms/fields';
+import { Callout } from '@/components/ui/Callout';
+import { Divider, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/layout';
+import { FONT } from '@/constants/typography';
+import { RichEditor } from './RichEditor';
+
+const EMPTY_PAGES = ['', '<p></p>'];
+
+export function WritingStep() {
+  const { t } = useTranslation();
+  const body = useFormValue<string>('bodyHtml');
+  const [initialHtml] = useState(body.value);
+  return (
+    <>
+      <Stack gap={8} style={styles.top}>
+        <TextField
+          name="title"
+          label={t('blog.editor.title')}
+          placeholder={t('blog.editor.titleHint')}
+          max={POST_TITLE_MAX}
+          style={styles.title}
+        />
+        {body.error ? (
+          <Callout
+            tone="danger"
+            icon="alert-circle-outline"
+            title={t('blog.editor.body')}
+            message={body.error}
+          />
+        ) : null}
+      </Stack>
+      <Divider />
+      <View style={styles.page}>
+        <RichEditor
+          initialHtml={initialHtml}
+          label={t('blog.editor.body')}
+          onChange={body.onChange}
+        />
+        {EMPTY_PAGES.includes(body.value) && (
+          <View aria-hidden style={styles.hint}>
+            <Text color="muted">{t('blog.editor.bodyHint')}</Text>
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
+  title: { fontFamily: FONT.serif, fontSize: 18 },
+  page: { flex: 1 },
+  hint: { position: 'absolute', top: 14, left: GUTTER, right: GUTTER, pointerEvents: 'none' },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/ui/confirm';
+import { forgetPost } from '@/hooks/blog/useMyPosts';
+import { useCall } from '@/hooks/useWrite';
+
+export function useDeletePost(postId: string, onDeleted?: () => void) {
+  const { t } = useTranslation();
+  const deletion = useCall('deletePost', {
+    refresh: [['posts']],
+    done: t('blog.deleted'),
+    onDone() {
+      forgetPost(postId);
+      onDeleted?.();
+    },
+  });
+  return async () => {
+    const question = {
+      title: t('blog.deleteQuestion'),
+      message: t('blog.deleteEffect'),
+      action: t('common.delete'),
+    };
+    if ((await deletion.allow()) && (await confirm(question))) await deletion.run({ postId });
+  };
+}

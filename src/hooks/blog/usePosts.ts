@@ -1,0 +1,73 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { Post, PostCategory } from '@domain/blog/post';
+import type { WithId } from '@domain/common/stored';
+import { useIsBlocked } from '@/hooks/moderation/useBlockedIds';
+import { usePagedRead, useRead } from '@/hooks/useRead';
+import { queryClient } from '@/services/cache';
+import type { Cursor } from '@/services/database';
+import {
+  readPostBody,
+  readPublished,
+  readPublishedBy,
+  readPublishedPost,
+  type PostPage,
+} from '@/services/posts';
+import { useFollowedIds } from './useFollowedIds';
+
+export type FeedFilter = 'all' | 'following' | PostCategory;
+
+const LISTS = ['posts', 'list'];
+
+export function useFeed(filter: FeedFilter) {
+  const isPersonal = filter === 'following';
+  const followed = useFollowedIds();
+  const authorIds = followed.data;
+  const isBlocked = useIsBlocked();
+  const feed = usePagedRead({
+    key: isPersonal ? [...LISTS, filter, authorIds] : [...LISTS, filter],
+    keep: isPersonal ? 'private' : 'public',
+    enabled: !isPersonal || authorIds !== undefined,
+    load: (after: Cursor | null) =>
+      isPersonal
+        ? readPublishedBy(authorIds ?? [], after)
+        : readPublished(filter === 'all' ? [] : [['category', '==', filter]], after),
+  });
+  // Until it is known whom the reader follows, the feed's state is that of the question.
+  if (isPersonal && !authorIds) return { ...feed, ...followed, data: undefined };
+  return { ...feed, data: feed.data?.filter(({ authorId }) => !isBlocked(authorId)) };
+}
+
+export function usePostsBy(authorId: string) {
+  return usePagedRead({
+    key: [...LISTS, 'author', authorId],
+    keep: 'public',
+    load: (after: Cursor | null) => readPublished([['authorId', '==', authorId]], after),
+  });
+}
+
+export function usePost(postId: string) {
+  return useRead({
+    key: ['posts', 'one', postId],
+    keep: 'public',
+    load: () => readPublishedPost(postId),
+    placeholder: () =>
+      queryClient
+        .getQueriesData<InfiniteData<PostPage>>({ queryKey: LISTS })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .find(({ id }) => id === postId),
+  });
+}
+
+/** A text is downloaded once for each time that it changes. */
+export function usePostBody({ id, updatedAt }: WithId<Post>) {
+  return useRead({
+    key: ['postBody', id, updatedAt],
+    keep: 'public',
+    freshFor: Infinity,
+    load: () => readPostBody(id),
+  });
+}
+
+export function refreshPosts(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['posts'] });
+}

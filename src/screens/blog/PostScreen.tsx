@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Post } from '@domain/blog/post';
+import { parseRichText } from '@domain/blog/richText';
+import type { WithId } from '@domain/common/stored';
+import { Byline } from '@/components/blog/Byline';
+import { PostActions } from '@/components/blog/PostActions';
+import { PostCover } from '@/components/blog/PostCover';
+import { PostText } from '@/components/blog/PostText';
+import { CommentComposer } from '@/components/comments/CommentComposer';
+import { CommentsSection } from '@/components/comments/CommentsSection';
+import { Divider, Row, Stack } from '@/components/ui/Layout';
+import { Meta } from '@/components/ui/Meta';
+import { Pill } from '@/components/ui/Pill';
+import { ReadView } from '@/components/ui/ReadView';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { refreshPosts, usePost, usePostBody } from '@/hooks/blog/usePosts';
+import type { ScreenProps } from '@/navigation/route';
+
+export function PostScreen({ route }: ScreenProps<'Post'>) {
+  const { t } = useTranslation();
+  const read = usePost(route.params.postId);
+  const post = read.data;
+  if (!post) {
+    return (
+      <Screen title={t('blog.post')} read={read}>
+        <ReadView read={read} skeleton={<SkeletonCards count={1} withCover />} />
+      </Screen>
+    );
+  }
+  const target = { targetType: 'post', targetId: post.id } as const;
+  return (
+    <Screen
+      key={post.id}
+      header="floating"
+      surface="card"
+      padded={false}
+      read={read}
+      actions={<PostActions post={post} />}
+      footer={<CommentComposer target={target} onChange={refreshPosts} />}
+    >
+      <PostCover post={post} size="large" underDataSaver="offer" style={{ aspectRatio: 2 }} />
+      <Stack padded gap={16}>
+        <Stack gap={10}>
+          <Row wrap>
+            <Pill label={t(`blog.categories.${post.category}`)} />
+            <Meta
+              icon="clock-outline"
+              label={t('blog.minutes', { minutes: post.readingMinutes })}
+            />
+          </Row>
+          <Text variant="display" serif role="heading">
+            {post.title}
+          </Text>
+        </Stack>
+        <Byline post={post} />
+        <Divider />
+        <Body post={post} />
+        <Divider />
+        <CommentsSection target={target} count={post.commentCount} onChange={refreshPosts} />
+      </Stack>
+    </Screen>
+  );
+}
+
+function Body({ post }: { post: WithId<Post> }) {
+  const read = usePostBody(post);
+  const blocks = useMemo(() => parseRichText(read.data ?? ''), [read.data]);
+  return (
+    <ReadView read={read} skeleton={<SkeletonCards count={1} />}>
+      {() => <PostText blocks={blocks} />}
+    </ReadView>
+  );
+}

@@ -1,0 +1,56 @@
+import { problemOf } from '@domain/api/problem';
+import type { Post, PostBody } from '@domain/blog/post';
+import type { WithId } from '@domain/common/stored';
+import { readDoc, readPage, type Cursor, type Filter, type Page } from './database';
+
+const PAGE = 15;
+/** Firestore's ceiling for one `in` filter. */
+const AUTHORS_A_QUERY = 30;
+
+export type PostPage = Page<WithId<Post>>;
+
+export function readPublished(filters: Filter[], after: Cursor | null): Promise<PostPage> {
+  return readPage<Post>(
+    'posts',
+    {
+      where: [['status', '==', 'published'], ...filters],
+      orderBy: [['publishedAt', 'desc']],
+      limit: PAGE,
+    },
+    after,
+  );
+}
+
+/** One page of the newest posts by any of these authors. */
+export async function readPublishedBy(
+  authorIds: string[],
+  after: Cursor | null,
+): Promise<PostPage> {
+  const groups = Array.from({ length: Math.ceil(authorIds.length / AUTHORS_A_QUERY) }, (_, index) =>
+    authorIds.slice(index * AUTHORS_A_QUERY, (index + 1) * AUTHORS_A_QUERY),
+  );
+  const pages = await Promise.all(
+    groups.map((group) => readPublished([['authorId', 'in', group]], after)),
+  );
+  const items = pages
+    .flatMap((page) => page.items)
+    .sort((a, b) => Number(b.publishedAt) - Number(a.publishedAt) || (a.id < b.id ? 1 : -1))
+    .slice(0, PAGE);
+  const last = items[PAGE - 1];
+  return { items, next: last ? [last.publishedAt, last.id] : null };
+}
+
+/** Null for a post that is not public, so that a take-down also clears the reader's cache. */
+export async function readPublishedPost(postId: string): Promise<WithId<Post> | null> {
+  try {
+    const post = await readDoc<Post>(`posts/${postId}`);
+    return post?.status === 'published' ? post : null;
+  } catch (error) {
+    if (problemOf(error).reason === 'notAllowed') return null;
+    throw error;
+  }
+}
+
+export async function readPostBody(postId: string): Promise<string | null> {
+  return (await readDoc<PostBody>(`postBodies/${postId}`))?.bodyHtml ?? null;
+}
