@@ -39,7 +39,7 @@ export function gradeTest({
   return { version, senior, missed, takenAt, total, score: total - missed.length };
 }
 
-export function hasPassed(attempt: QuizAttempt): boolean {
+export function hasPassed(attempt: TestChoice & { score: number }): boolean {
   return attempt.score >= rulesOf(attempt).toPass;
 }
 

@@ -15,8 +15,16 @@ export const CIVICS_TESTS = {
 /** For people of 65 or more with 20 years as residents: only the starred questions. */
 export const SENIOR_TEST = { size: 20, asked: 10, toPass: 6 } as const;
 
-export type CivicsSection =
-  'principles' | 'government' | 'rights' | 'independence' | 'century19' | 'recent' | 'country';
+export const CIVICS_SECTIONS = [
+  'principles',
+  'government',
+  'rights',
+  'independence',
+  'century19',
+  'recent',
+  'country',
+] as const;
+export type CivicsSection = (typeof CIVICS_SECTIONS)[number];
 
 interface Question {
   id: string;

@@ -1,4 +1,4 @@
-import type { Localized } from '../common/language';
+import type { Language, Localized } from '../common/language';
 import { matchesSearch } from '../common/text';
 
 /** Where a detail was read. Only the court's own page confirms it. */
@@ -41,4 +41,12 @@ export function findCourts(
 
 function searchable({ name, street, city, state, stateName, zip, note }: Court): string {
   return [name, street, city, state, stateName.es, stateName.en, zip, note?.en].join(' ');
+}
+
+/** Courts under their states, in the alphabetical order of the reader's language. */
+export function byState(courts: readonly Court[], language: Language) {
+  const names = new Map(courts.map(({ state, stateName }) => [state, stateName[language]]));
+  return [...names]
+    .map(([id, name]) => ({ id, name, courts: courts.filter(({ state }) => state === id) }))
+    .sort((a, b) => a.name.localeCompare(b.name, language));
 }

@@ -77,6 +77,10 @@ export function isFinished(quiz: Quiz): boolean {
   return quiz.chosen.length === quiz.questions.length;
 }
 
+export function isUnderWay(quiz: Quiz): boolean {
+  return quiz.chosen.length > 0 && !isFinished(quiz);
+}
+
 /** The numbers of the questions answered so far, right and wrong. */
 export function marksOf({ questions, chosen }: Quiz): { right: number[]; missed: number[] } {
   const answered = questions.slice(0, chosen.length).map(({ number }) => number);

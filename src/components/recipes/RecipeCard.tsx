@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Recipe } from '@domain/recipes/recipe';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { Meta } from '@/components/ui/Meta';
+import { Text } from '@/components/ui/Text';
+import { useRecipeWording } from '@/hooks/recipes/useRecipeWording';
+import { FoodCover } from './FoodCover';
+
+export function RecipeCard({ recipe }: { recipe: Recipe }) {
+  const navigation = useNavigation();
+  const { language, duration } = useRecipeWording();
+  return (
+    <Card
+      flush
+      style={styles.card}
+      onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
+    >
+      <View style={styles.cover}>
+        <FoodCover recipe={recipe} />
+      </View>
+      <Stack gap={6} justify="space-between" style={styles.words}>
+        <Text variant="strong" serif>
+          {recipe.title[language]}
+        </Text>
+        <Meta icon="clock-outline" label={duration(recipe.minutes)} />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  cover: { aspectRatio: 1.35 },
+  words: { flexGrow: 1, padding: 12 },
+});

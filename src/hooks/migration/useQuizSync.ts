@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { ATTEMPTS_A_CALL } from '@domain/migration/attempts';
+import { callFunction } from '@/services/functions';
+import { markSent, useCivics } from '@/state/civics';
+
+/** Sends finished tests to the history. As a query, it waits for a connection and tries again. */
+export function useQuizSync(): void {
+  const attempts = useCivics((civics) => civics.unsent).slice(0, ATTEMPTS_A_CALL);
+  const ids = attempts.map(({ id }) => id);
+  useQuery({
+    queryKey: ['quizSync', ids],
+    enabled: ids.length > 0,
+    gcTime: 0,
+    async queryFn() {
+      await callFunction('saveQuizAttempts', { attempts });
+      markSent(ids);
+      return null;
+    },
+  });
+}

@@ -1,0 +1,104 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COURT_SOURCES, COURTS } from '@content/courts';
+import { courtAddress } from '@domain/migration/courts';
+import { CourtDetail } from '@/components/migration/CourtDetail';
+import { OfficialSource, SourceLink } from '@/components/migration/OfficialSource';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/ListRow';
+import { MissingPage } from '@/components/ui/MissingPage';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import type { ScreenProps } from '@/navigation/route';
+import { toast } from '@/services/feedback';
+import { openLink } from '@/services/links';
+
+export function CourtScreen({ route }: ScreenProps<'Court'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const court = COURTS.find(({ id }) => id === route.params.courtId);
+  if (!court) return <MissingPage />;
+
+  const { phone, hours, note, page } = court;
+  // Any day serves: only the time on the clock is shown.
+  const onClock = (time: string) => format.time(Date.parse(`2000-01-01T${time}:00`));
+
+  async function copy(address: string) {
+    if (await setStringAsync(address)) toast(t('migration.courts.copied'));
+  }
+
+  return (
+    <Screen
+      header="brand"
+      banner={false}
+      below={
+        <Stack gap={4} style={styles.heading}>
+          <Text variant="title" color="white" role="heading">
+            {court.name}
+          </Text>
+          <Text variant="small" color="onGradientMuted">
+            {t(`migration.courts.kinds.${court.kind}`)} · {court.stateName[format.language]}
+          </Text>
+        </Stack>
+      }
+    >
+      {note && <Callout message={note[format.language]} />}
+      <ListGroup>
+        <CourtDetail
+          icon="map-marker-outline"
+          label={t('migration.courts.address')}
+          value={courtAddress(court)}
+          action={{ icon: 'content-copy', label: t('migration.courts.copy'), onPress: copy }}
+        />
+        <CourtDetail
+          icon="phone-outline"
+          label={t('migration.courts.phone')}
+          value={phone?.number}
+          from={phone?.from}
+          action={{
+            icon: 'phone',
+            label: t('migration.courts.call'),
+            onPress: (number) => openLink(`tel:+1-${number}`),
+          }}
+        />
+        <CourtDetail
+          icon="clock-outline"
+          label={t('migration.courts.hours')}
+          value={
+            hours &&
+            t('migration.courts.weekdays', {
+              opens: onClock(hours.opens),
+              closes: onClock(hours.closes),
+            })
+          }
+          from={hours?.from}
+        />
+      </ListGroup>
+      <Card>
+        <Text variant="subheading" role="heading">
+          {t('migration.courts.virtual')}
+        </Text>
+        <Callout
+          tone="accent"
+          icon="alert-outline"
+          title={t('migration.courts.inPerson')}
+          message={t('migration.courts.inPersonDetail')}
+        />
+        <Text variant="small" color="muted">
+          {t('migration.courts.byJudge')}
+        </Text>
+        <SourceLink name={t('migration.courts.findLink')} source={COURT_SOURCES.virtualHearings} />
+      </Card>
+      <OfficialSource
+        name={t(page ? 'migration.courts.page' : 'migration.courts.directory')}
+        source={{ ...COURT_SOURCES.directory, url: page ?? COURT_SOURCES.directory.url }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: 12 } });

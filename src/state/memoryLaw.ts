@@ -1,0 +1,8 @@
+import type { MemoryChoice, MemoryQuestion } from '@domain/migration/memoryLaw';
+import { createStoredState } from '@/services/storage';
+
+export const useMemoryAnswers = createStoredState<{ given: [MemoryQuestion, MemoryChoice][] }>(
+  'private',
+  'memoryLaw',
+  { given: [] },
+);
