@@ -58,7 +58,8 @@ function inSpoonsOrCups(teaspoons: number): Amount {
   const cups = teaspoons / TEASPOONS_IN.cup;
   const measuredCups = nearest(cups, 1 / 4, 1 / 3);
   // Between the marks of a measuring cup, small amounts are truer in spoons.
-  if (Math.abs(measuredCups - cups) <= cups / 10) return { unit: 'cup', quantity: measuredCups };
+  if (cups >= 1 || Math.abs(measuredCups - cups) <= cups / 10)
+    return { unit: 'cup', quantity: measuredCups };
   const tablespoons = teaspoons / TEASPOONS_IN.tbsp;
   const measuredSpoons = Math.max(1, nearest(tablespoons, 1 / 2));
   if (Math.abs(measuredSpoons - tablespoons) <= tablespoons / 10)

@@ -73,7 +73,10 @@ export function Ingredients({ recipe }: { recipe: Recipe }) {
                 {name}
               </Text>
               {item.substitute && (
-                <Text variant="small" color="accentText">
+                <Text variant="small" color="muted">
+                  <Text variant="label" color="accentText">
+                    {t('recipes.substitute')}{' '}
+                  </Text>
                   {item.substitute[wording.language]}
                 </Text>
               )}

@@ -10,7 +10,8 @@ import { FoodCover } from './FoodCover';
 
 export function RecipeCard({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
-  const { language, duration } = useRecipeWording();
+  const { titleOf, duration } = useRecipeWording();
+  const { name, gloss } = titleOf(recipe);
   return (
     <Card
       flush
@@ -21,9 +22,12 @@ export function RecipeCard({ recipe }: { recipe: Recipe }) {
         <FoodCover recipe={recipe} />
       </View>
       <Stack gap={6} justify="space-between" style={styles.words}>
-        <Text variant="strong" serif>
-          {recipe.title[language]}
-        </Text>
+        <Stack gap={0}>
+          <Text variant="strong" serif>
+            {name}
+          </Text>
+          {gloss ? <Text variant="caption">{gloss}</Text> : null}
+        </Stack>
         <Meta icon="clock-outline" label={duration(recipe.minutes)} />
       </Stack>
     </Card>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Ingredient } from '@domain/recipes/recipe';
+import type { Ingredient, Recipe } from '@domain/recipes/recipe';
 import { asFraction, inPounds, scaledAmount, type Amount } from '@domain/recipes/scaling';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -19,6 +19,11 @@ export function useRecipeWording() {
 
   return {
     language,
+    /** An English title is the Cuban name, then what the dish is in brackets. */
+    titleOf({ title }: Recipe): { name: string; gloss?: string } {
+      const [name = '', gloss] = title[language].split(/ \(|\)$/);
+      return { name, gloss };
+    },
     duration(total: number): string {
       const [hours, minutes] = [Math.floor(total / 60), total % 60];
       return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');

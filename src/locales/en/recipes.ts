@@ -24,6 +24,7 @@ export const recipes: typeof spanish = {
   fewer: 'Fewer servings',
   more: 'More servings',
   timesAreFor: 'The times are for {{count}} servings, so check for doneness.',
+  substitute: 'If scarce:',
   untick: 'Untick all',
   measureOf: '{{name}}',
   toTaste: '{{name}} to taste',

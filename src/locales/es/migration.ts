@@ -1,6 +1,6 @@
 export const migration = {
   source: {
-    asOf: 'Enlace oficial · Datos a {{date}}',
+    asOf: 'Enlace oficial · Fecha del dato: {{date}}',
     notGovernment: 'Orillas no es un organismo del gobierno, y esto no es asesoría legal.',
   },
   tab: {
@@ -54,12 +54,12 @@ export const migration = {
     inPersonDetail:
       'Conéctate solo si la corte te lo indica. Faltar a una audiencia puede traer una orden de deportación.',
     byJudge:
-      'Cada juez tiene su propio enlace de Webex. Para el lugar y la hora, manda lo que digan los papeles de la corte.',
+      'Cada juez tiene su propio enlace de Webex. Para el lugar y la hora, guíate por los papeles de la corte.',
     findLink: 'Buscar el enlace de mi juez',
   },
   civics: {
     title: 'Examen de ciudadanía',
-    whenFiled: '¿Cuándo presentaste tu N-400?',
+    whenFiled: '¿Cuándo presentaste tu solicitud N-400?',
     filed: { '2008': 'Antes del {{date}}', '2025': 'Desde el {{date}}, o todavía no' },
     rules: 'Examen de {{version}}: {{asked}} preguntas de {{size}}. Apruebas con {{toPass}}.',
     senior: 'Regla 65/20',
@@ -140,7 +140,7 @@ export const migration = {
     number: 'N.º {{number}}',
     starred: '65/20',
     unscored: 'Varía: aquí no puntúa',
-    lastKnown: 'A {{date}}: {{answer}}',
+    lastKnown: 'Según USCIS, el {{date}}: {{answer}}',
     updates: 'Respuestas al día en USCIS',
     none: 'Ninguna pregunta coincide',
     noneHelp: 'Prueba con otra palabra, en inglés o en español.',

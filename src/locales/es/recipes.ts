@@ -22,6 +22,7 @@ export const recipes = {
   fewer: 'Menos raciones',
   more: 'Más raciones',
   timesAreFor: 'Los tiempos son para {{count}} raciones: vigila el punto.',
+  substitute: 'Si no hay:',
   untick: 'Desmarcar todo',
   measureOf: 'de {{name}}',
   toTaste: '{{name}} al gusto',

@@ -110,9 +110,7 @@ export function MemoryLawScreen() {
         {help[language]}
       </Text>
       <Choices label={title[language]} options={options} value={picked} onChange={setPicked} />
-      {question === 'deadline' && (
-        <OfficialSource name={t('migration.memory.law')} source={MEMORY_SOURCES.law} />
-      )}
+      <OfficialSource name={t('migration.memory.law')} source={MEMORY_SOURCES.law} />
     </Screen>
   );
 }

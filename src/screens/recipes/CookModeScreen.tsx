@@ -20,8 +20,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FONT } from '@/constants/typography';
+import { useRecipeWording } from '@/hooks/recipes/useRecipeWording';
 import { useTimerAlarm } from '@/hooks/recipes/useTimerAlarm';
-import { useFormat } from '@/hooks/useFormat';
 import type { ScreenProps } from '@/navigation/route';
 import { toast } from '@/services/feedback';
 import { finishCooking, setProgress, useProgress, useTimers } from '@/state/cooking';
@@ -38,7 +38,7 @@ function Cooking({ recipe }: { recipe: Recipe }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useTimerAlarm();
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { language, titleOf } = useRecipeWording();
   const navigation = useNavigation();
   const [showsIngredients, setShowsIngredients] = useState(false);
   const { step } = useProgress(recipe);
@@ -71,7 +71,7 @@ function Cooking({ recipe }: { recipe: Recipe }) {
 
   return (
     <Screen
-      title={recipe.title[language]}
+      title={titleOf(recipe).name}
       leading="close"
       surface="card"
       banner={false}
