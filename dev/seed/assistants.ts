@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import { HAVANA } from '@domain/common/time';
+import { assistantReply } from '@server/assistants';
+import { reportContent } from '@server/moderation';
+import { invoke } from '../invoke';
+import { logins } from '../logins';
+
+const QUESTIONS = {
+  customs: '¿Cuántos celulares puedo llevar pa Cuba?',
+  cooking: 'como ablando los frijoles si no tengo olla de presion',
+};
+
+export async function seed() {
+  for (const [assistant, text] of Object.entries(QUESTIONS)) {
+    const ids = { requestId: randomUUID(), threadId: randomUUID() };
+    await invoke(assistantReply, { ...ids, assistant, text, language: 'es', timeZone: HAVANA }, logins.member);
+  }
+  const report = { kind: 'answer', targetId: 'customs-generators', reason: 'other', note: 'Falta decir cuánto paga de arancel una planta.' };
+  await invoke(reportContent, report, logins.neighbour);
+}
