@@ -13,8 +13,17 @@ const QUESTIONS = {
 export async function seed() {
   for (const [assistant, text] of Object.entries(QUESTIONS)) {
     const ids = { requestId: randomUUID(), threadId: randomUUID() };
-    await invoke(assistantReply, { ...ids, assistant, text, language: 'es', timeZone: HAVANA }, logins.member);
+    await invoke(
+      assistantReply,
+      { ...ids, assistant, text, language: 'es', timeZone: HAVANA },
+      logins.member,
+    );
   }
-  const report = { kind: 'answer', targetId: 'customs-generators', reason: 'other', note: 'Falta decir cuánto paga de arancel una planta.' };
+  const report = {
+    kind: 'answer',
+    targetId: 'customs-generators',
+    reason: 'other',
+    note: 'Falta decir cuánto paga de arancel una planta.',
+  };
   await invoke(reportContent, report, logins.neighbour);
 }

@@ -31,9 +31,12 @@ function slowTheLine(page) {
   });
 }
 
-const endLine = (page, how) => page.evaluate((resumes) => window.endLine(resumes), how === 'resume');
+const endLine = (page, how) =>
+  page.evaluate((resumes) => window.endLine(resumes), how === 'resume');
 
-test('acceptance 9: a member who has sent 30 messages today gets the quota message', async ({ page }) => {
+test('acceptance 9: a member who has sent 30 messages today gets the quota message', async ({
+  page,
+}) => {
   const member = await newMember();
   await Promise.all(Array.from({ length: 29 }, () => call('assistantReply', question(), member)));
   await open(page, '/assistants/customs', member);
@@ -62,10 +65,14 @@ test('a guest asks, follows up, is referred, runs out, signs in and goes on', as
   await ask(page, 'y cuanto cuesta?');
   await expect(shown(page, 'Te quedan 3 mensajes hoy')).toBeVisible();
   await tap(page, 'Copiar la respuesta');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Pedir asilo cuesta \$100.*uscis\.gov\/i-589/s);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Pedir asilo cuesta \$100.*uscis\.gov\/i-589/s,
+  );
 
   await ask(page, 'la migra cogio a mi hermano');
-  await expect(page.getByRole('link', { name: 'Lista de ayuda legal gratuita', exact: true })).toBeInViewport();
+  await expect(
+    page.getByRole('link', { name: 'Lista de ayuda legal gratuita', exact: true }),
+  ).toBeInViewport();
   await look(page, 'assistants-urgent');
   await ask(page, 'quien gano la pelota');
   await expect(shown(page, 'No lo sé')).toBeVisible();
@@ -101,11 +108,15 @@ test('a guest asks, follows up, is referred, runs out, signs in and goes on', as
   expect((await kept.get()).size).toBe(0);
 });
 
-test('text shows as it arrives; a stopped or cut answer is retried and counted once', async ({ page }) => {
+test('text shows as it arrives; a stopped or cut answer is retried and counted once', async ({
+  page,
+}) => {
   await open(page, '/assistants/citizenship');
   const [start, end] = [shown(page, 'El formulario N-400 cuesta'), shown(page, 'subida propuesta')];
 
-  await page.route('**/assistantReply', (route) => route.fulfill({ status: 503, body: '<html>' }), { times: 1 });
+  await page.route('**/assistantReply', (route) => route.fulfill({ status: 503, body: '<html>' }), {
+    times: 1,
+  });
   await ask(page, 'cuanto cuesta');
   await expect(shown(page, 'Prueba otra vez o cambia de red')).toBeVisible();
   await page.reload();

@@ -13,7 +13,12 @@ jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
 const allowance = (limit, left) => ({ limit, left, resetsAt: Date.now() + DAY });
 
 it('lists the five assistants and a member’s threads', async () => {
-  const thread = { assistant: 'customs', cooking: null, updatedAt: Date.now(), messages: [{ id: 'a', role: 'user', text: 'puedo llevar una planta', at: 1 }] };
+  const thread = {
+    assistant: 'customs',
+    cooking: null,
+    updatedAt: Date.now(),
+    messages: [{ id: 'a', role: 'user', text: 'puedo llevar una planta', at: 1 }],
+  };
   await showScreen('Assistants', {
     as: 'member',
     documents: { 'users/me/assistantThreads/t': thread },
@@ -25,7 +30,13 @@ it('lists the five assistants and a member’s threads', async () => {
 });
 
 it('sends a starter question and shows its answer', async () => {
-  const reply = { kind: 'answer', text: 'Es un proyecto.', links: [], note: 'Nota', suggestions: [] };
+  const reply = {
+    kind: 'answer',
+    text: 'Es un proyecto.',
+    links: [],
+    note: 'Nota',
+    suggestions: [],
+  };
   const stream = jest.fn(async () => ({
     stream: [reply.text],
     data: Promise.resolve({ reply, allowance: allowance(5, 4), at: 1 }),
@@ -36,7 +47,10 @@ it('sends a starter question and shows its answer', async () => {
 
   await screen.findByText('Te quedan 4 mensajes hoy');
   expect(screen.getByText(reply.text)).toBeOnTheScreen();
-  expect(stream.mock.calls[0][0]).toMatchObject({ assistant: 'dignity', installId: expect.any(String) });
+  expect(stream.mock.calls[0][0]).toMatchObject({
+    assistant: 'dignity',
+    installId: expect.any(String),
+  });
 });
 
 it('tells a Pro past the quota when it resets, with no upgrade prompt', async () => {
@@ -81,7 +95,9 @@ it('links guides only to screens that exist', () => {
     path && path !== '*' ? new RegExp(`^/${path.replace(/:\w+/g, '[\\w-]+')}$`) : [],
   );
   const addresses = ALL_GUIDES.flatMap(({ links }) => links.map(({ address }) => address));
-  expect(addresses.filter((to) => leadsIntoApp(to) && !paths.some((path) => path.test(to)))).toEqual([]);
+  expect(
+    addresses.filter((to) => leadsIntoApp(to) && !paths.some((path) => path.test(to))),
+  ).toEqual([]);
 });
 
 it('gives up on a stream that stalls, and closes it', async () => {

@@ -1,12 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { plainText, type Answer } from '@domain/assistants/reply';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { toast } from '@/services/feedback';
 
 /** Copies an answer, or reports the guide behind it. The question is never sent to staff. */
 export function AnswerActions({ answer, guideId }: { answer: Answer; guideId: string }) {
   const { t } = useTranslation();
+  const [isReporting, setIsReporting] = useState(false);
   async function copy() {
     if (await setStringAsync(plainText(answer))) toast(t('assistants.answer.copied'));
     else toast(t('assistants.answer.notCopied'), 'error');
@@ -26,6 +29,7 @@ export function AnswerActions({ answer, guideId }: { answer: Answer; guideId: st
         onPress={() => setIsReporting(true)}
       />
       {isReporting && (
+        <ReportSheet
           target={{ kind: 'answer', targetId: guideId }}
           onClose={() => setIsReporting(false)}
         />
