@@ -3,6 +3,7 @@ import { contract, reply } from '../api/contract';
 import { documentId, line } from '../common/schemas';
 import { HOUR } from '../common/time';
 import { REACTION_KINDS, type ReactionCounts } from './reactions';
+import { SEARCH_MAX } from './search';
 import { outletInput } from './sources';
 import type { Story } from './story';
 
@@ -13,9 +14,6 @@ export type NewsReason =
   | 'sourceIsWebPage'
   | 'sourceUnreadable'
   | 'sourceSilent';
-
-export const SEARCH_MAX = 120;
-export const SEARCH_RESULTS = 30;
 
 export const newsCalls = {
   /** Sets the caller's reaction rather than toggling it, so a retry changes nothing. */

@@ -10,7 +10,8 @@ export interface HeldFeed {
   hasOlder: boolean;
 }
 
-function newestFirst(preferred: Story[], others: Story[]): Story[] {
+/** Each story once, in the feed's order. */
+export function newestFirst(preferred: Story[], others: Story[]): Story[] {
   const byId = new Map([...others, ...preferred].map((story) => [story.id, story]));
   return [...byId.values()].sort((a, b) => (a.position < b.position ? 1 : -1));
 }
@@ -42,4 +43,15 @@ export function withOlder(held: HeldFeed, after: string, page: Story[]): HeldFee
 export function newestOf(held: HeldFeed, count: number): HeldFeed {
   if (held.stories.length <= count) return held;
   return { ...held, stories: held.stories.slice(0, count), hasOlder: true };
+}
+
+/** Continues the newest stories with those read further down, while the two still meet. */
+export function continuedBy(newest: HeldFeed, deeper: HeldFeed | undefined): HeldFeed {
+  const floor = refreshFloor(newest);
+  if (!deeper?.stories.some(({ position }) => position === floor)) return newest;
+  return {
+    ...newest,
+    stories: newestFirst(newest.stories, deeper.stories),
+    hasOlder: deeper.hasOlder,
+  };
 }

@@ -36,7 +36,9 @@ export interface NewsSource extends Outlet {
   lastModified: string | null;
 }
 
-export type SourceHealth = 'failing' | 'quiet' | 'waiting' | 'healthy' | 'off';
+/** Most in need of attention first. */
+export const SOURCE_HEALTHS = ['failing', 'quiet', 'waiting', 'healthy', 'off'] as const;
+type SourceHealth = (typeof SOURCE_HEALTHS)[number];
 
 export function healthOf(source: NewsSource): SourceHealth {
   if (!source.enabled) return 'off';

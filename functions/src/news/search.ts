@@ -1,5 +1,4 @@
-import { searchTerms } from '@domain/common/search';
-import { SEARCH_RESULTS } from '@domain/news/calls';
+import { SEARCH_RESULTS, storyTerms } from '@domain/news/search';
 import type { StoredStory, Story } from '@domain/news/story';
 import { db } from '../platform/firebase';
 import { stories, storyIndex } from './collections';
@@ -7,15 +6,12 @@ import { stories, storyIndex } from './collections';
 const MOST_SCANNED = 300;
 const MOST_TERMS_COUNTED = 4;
 
-/** The index holds prefixes, so "apagon" finds both "apagón" and "apagones". */
-const withoutPlural = (term: string) => term.replace(/(?<=.{4})e?s$/, '');
-
 const newestWith = (term: string) =>
   storyIndex.where('terms', 'array-contains', term).orderBy('position', 'desc');
 
 /** The newest stories that have every word of the search. */
 export async function findStories(search: string): Promise<Story[]> {
-  const terms = searchTerms(search).map(withoutPlural);
+  const terms = storyTerms(search);
   const rarest = terms.length > 1 ? await rarestOf(terms) : terms[0];
   if (!rarest) return [];
   const candidates = await newestWith(rarest)

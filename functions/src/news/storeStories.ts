@@ -2,6 +2,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { indexTerms } from '@domain/common/search';
 import { NO_REACTIONS } from '@domain/news/reactions';
+import { searchableText } from '@domain/news/search';
 import { feedPosition } from '@domain/news/story';
 import { db } from '../platform/firebase';
 import { feedHead, stories, storyIndex, type IndexEntry } from './collections';
@@ -59,7 +60,7 @@ function writeIfChanged(
   const { id, imageUrl, publishedAt, ...text } = item;
   const wording = { ...text, pictureVersion: imageUrl && pictureVersionOf(imageUrl) };
   const digest = fingerprint(JSON.stringify(wording));
-  const terms = indexTerms(`${item.title} ${item.summary} ${item.sourceName}`);
+  const terms = indexTerms(searchableText(item));
   const entry = { sourceId, alias, digest, imageUrl, terms };
 
   if (!known) {

@@ -1,3 +1,131 @@
 import type { news as spanish } from '../es/news';
 
-export const news: typeof spanish = {};
+export const news: typeof spanish = {
+  topics: {
+    all: 'All',
+    politics: 'Politics',
+    society: 'Society',
+    economy: 'Economy',
+    culture: 'Culture',
+  },
+  genres: {
+    opinion: 'Opinion',
+    analysis: 'Analysis',
+  },
+  video: 'Video',
+  reactions: {
+    like: 'Like',
+    angry: 'Angry',
+    sad: 'Sad',
+    hopeful: 'Hopeful',
+  },
+  tallies: {
+    reactions: '{{count, number}} reactions',
+    reactions_one: '1 reaction',
+    comments: '{{count, number}} comments',
+    comments_one: '1 comment',
+  },
+  home: {
+    emptyTitle: 'No stories here yet',
+    emptyMessage:
+      'We read the outlets several times an hour. Come back in a while or try another topic.',
+    refresh: 'Refresh',
+  },
+  story: {
+    original: 'Read the original article',
+    originalVideo: 'Open the original post',
+    play: 'Play video',
+    signInToReact: 'Sign in to leave your reaction.',
+    expired:
+      'This story has left Orillas. You are reading your phone’s copy, without reactions or comments.',
+    missingTitle: 'This story is gone',
+    missingMessage: 'Stories with no comments are removed after {{days}} days.',
+  },
+  search: {
+    title: 'Search the news',
+    field: 'Subject, place or outlet',
+    introTitle: 'What are you looking for?',
+    introMessage:
+      'Type a word of three letters or more. Most stories are in Spanish, and accents don’t matter.',
+    found: '{{count, number}} stories',
+    found_one: '1 story',
+    newest: 'The newest {{count}}. Add a word to narrow them down.',
+    emptyTitle: 'Nothing with those words',
+    emptyMessage: 'Try fewer words or check their spelling.',
+    again: 'Search for something else',
+  },
+  saved: {
+    title: 'Saved stories',
+    subtitle: 'Only on this phone',
+    add: 'Save story',
+    remove: 'Remove from saved',
+    added: 'Saved. You can read it offline.',
+    removed: 'Removed from your saved stories.',
+    full: 'You have {{max}} saved stories. Remove one to save this one.',
+    emptyTitle: 'Save for later',
+    emptyMessage:
+      'Tap a story’s bookmark and it stays here, even offline. Signing out erases them.',
+    browse: 'See the news',
+  },
+  saver: {
+    title: 'Make your data last',
+    message: 'With data saver, pictures load only when you ask for them.',
+    accept: 'Save data',
+    decline: 'No, thanks',
+    accepted: 'Data saver is on. You can change it in Settings.',
+  },
+  sources: {
+    title: 'Outlets',
+    health: {
+      failing: 'Failing',
+      quiet: 'Quiet',
+      waiting: 'Not read yet',
+      healthy: 'Healthy',
+      off: 'Off',
+    },
+    failures: '{{count, number}} readings in a row failed',
+    failures_one: 'The last reading failed',
+    faults: {
+      empty: 'The outlet answers with an empty file.',
+      webPage: 'The address gives a web page instead of a feed.',
+      notAFeed: 'What arrives is not RSS, Atom or RDF.',
+      malformed: 'The feed arrives cut short or malformed.',
+      wrongEncoding: 'The feed declares the wrong encoding, so its accents arrive broken.',
+      tooLarge: 'The feed is over {{max}} MB.',
+      timeout: 'The outlet takes too long to answer.',
+      noAnswer: 'The outlet could not be reached.',
+      refused: 'The outlet refuses our requests.',
+      gone: 'The feed is no longer at that address.',
+      serverError: 'The outlet’s server is failing.',
+      notStored: 'We read the feed but could not store its stories.',
+    },
+    lastRead: 'Read: {{when}}',
+    lastStory: 'Published: {{when}}',
+    switchOff: 'Switch off',
+    switchOn: 'Switch on',
+    add: 'Add outlet',
+    addIntro: 'Its stories will appear on Home for everyone.',
+    name: 'Outlet’s name',
+    address: 'Feed or YouTube channel',
+    addressHint: 'The RSS or Atom address, or the channel’s ID (it starts with UC).',
+    tryAndAdd: 'Test and add',
+    added: 'Outlet added.',
+    emptyTitle: 'No outlets yet',
+    emptyMessage: 'They appear after the first reading. You can also add one now.',
+  },
+  decisions: {
+    sourceAdded: 'Outlet added',
+    sourceOn: 'Outlet switched on',
+    sourceOff: 'Outlet switched off',
+  },
+  problems: {
+    channelIdNeeded:
+      'This needs the channel’s ID, which starts with UC. An @ name or a video won’t do.',
+    sourceExists: 'That address is already listed as “{{name}}”.',
+    tooManySources: 'The list holds up to {{max}} outlets.',
+    sourceIsWebPage:
+      'That is a web page. Look for its RSS link, which often ends in /feed or /rss.xml.',
+    sourceUnreadable: 'There is no feed that we can read at that address.',
+    sourceSilent: 'That address doesn’t answer, or refuses us. Check it and try again.',
+  },
+};

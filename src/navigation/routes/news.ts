@@ -1,5 +1,16 @@
+import { NewsSearchScreen } from '@/screens/news/NewsSearchScreen';
+import { SavedStoriesScreen } from '@/screens/news/SavedStoriesScreen';
+import { StoryScreen } from '@/screens/news/StoryScreen';
 import type { Routes } from '../route';
 
-export type NewsParams = Record<never, never>;
+export type NewsParams = {
+  Story: { storyId: string };
+  NewsSearch: undefined;
+  SavedStories: undefined;
+};
 
-export const newsRoutes: Routes<NewsParams> = {};
+export const newsRoutes: Routes<NewsParams> = {
+  Story: { screen: () => StoryScreen, path: 'news/:storyId' },
+  NewsSearch: { screen: () => NewsSearchScreen, path: 'news/search' },
+  SavedStories: { screen: () => SavedStoriesScreen, path: 'news/saved' },
+};

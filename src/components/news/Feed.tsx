@@ -1,0 +1,54 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Topic } from '@domain/news/story';
+import { FeaturedCampaign } from '@/components/campaigns/FeaturedCampaign';
+import { RatesStrip } from '@/components/rates/RatesStrip';
+import { Stack } from '@/components/ui/Layout';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PagedList } from '@/components/ui/PagedList';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useFeed } from '@/hooks/news/useFeed';
+import { useNow } from '@/hooks/useNow';
+import { DataSaverOffer } from './DataSaverOffer';
+import { StoryCard } from './StoryCard';
+
+/** What follows the story at each index of the unfiltered feed. */
+const INTERLUDES: Record<number, ComponentType> = { 1: FeaturedCampaign, 2: DataSaverOffer };
+
+export function Feed({ topic }: { topic: Topic | null }) {
+  const { t } = useTranslation();
+  const feed = useFeed(topic);
+  // Keeps each card's "12 min ago" true.
+  useNow();
+  return (
+    <>
+      <OfflineBanner updatedAt={feed.dataUpdatedAt} />
+      <PagedList
+        testID="feed"
+        read={feed}
+        header={(topic === null || topic === 'economy') && <RatesStrip />}
+        getItemType={(_, index) => (index === 0 || index in INTERLUDES ? index : 'row')}
+        renderItem={(story, index) => {
+          const Interlude = topic === null && INTERLUDES[index];
+          return (
+            <Stack>
+              <StoryCard story={story} isLead={index === 0} />
+              {Interlude && <Interlude />}
+            </Stack>
+          );
+        }}
+        skeleton={<SkeletonCards withCover />}
+        empty={{
+          icon: 'newspaper-variant-outline',
+          title: t('news.home.emptyTitle'),
+          message: t('news.home.emptyMessage'),
+          action: {
+            label: t('news.home.refresh'),
+            write: { isBusy: feed.isFetching },
+            onPress: feed.refetch,
+          },
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { searchableText, type Activist, type ListingRecord } from '@domain/activists/activist';
+import { searchTerms } from '@domain/common/search';
+import type { WithId } from '@domain/common/stored';
+import { matchesSearch } from '@domain/common/text';
+import { usePagedRead, useRead } from '@/hooks/useRead';
+import { useSettled } from '@/hooks/useSettled';
+import { queryClient } from '@/services/cache';
+import { readDoc, readPage, type Page } from '@/services/database';
+import { useConnection } from '@/state/connection';
+
+const PAGE = 30;
+const LISTS = ['activists', 'list'];
+
+/** What any change to an entry makes stale. */
+export const ACTIVIST_READS = [['activists'], ['moderation']];
+
+/** The list by name. With no connection, a search looks through the pages on the phone. */
+export function useActivists(typed: string) {
+  const search = useSettled(typed);
+  const isCutOff = useConnection((connection) => connection !== 'online');
+  const terms = searchTerms(search);
+  const asked = isCutOff ? undefined : terms[0];
+  const read = usePagedRead<WithId<Activist>>({
+    key: [...LISTS, asked ?? ''],
+    keep: asked ? 'passing' : 'public',
+    load: (after) =>
+      readPage<Activist>(
+        'activists',
+        {
+          where: asked ? [['terms', 'array-contains', asked]] : [],
+          orderBy: [['sortName', 'asc']],
+          limit: PAGE,
+        },
+        after,
+      ),
+  });
+  // Firestore matches one term a query, so the other words are checked here.
+  const wanted = terms.join(' ') || search;
+  return {
+    ...read,
+    data: read.data?.filter((entry) => matchesSearch(searchableText(entry), wanted)),
+  };
+}
+
+/** Whose entry someone opened stays off the phone's disk. Offline, the list's copy serves. */
+export function useActivist(activistId: string) {
+  return useRead({
+    key: ['activists', 'entry', activistId],
+    keep: 'passing',
+    load: () => readDoc<Activist>(`activists/${activistId}`),
+    placeholder: () =>
+      queryClient
+        .getQueriesData<{ pages: Page<WithId<Activist>>[] }>({ queryKey: LISTS })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .find(({ id }) => id === activistId),
+  });
+}
+
+/** An entry with its basis. Each opening of the editor has its own `visit`, so it starts fresh. */
+export function useActivistToEdit(activistId: string, visit: string) {
+  return useRead({
+    key: ['activistToEdit', activistId, visit],
+    keep: 'secret',
+    freshFor: Infinity,
+    async load() {
+      const [activist, record] = await Promise.all([
+        readDoc<Activist>(`activists/${activistId}`),
+        readDoc<ListingRecord>(`activistBases/${activistId}`),
+      ]);
+      return activist && record && { ...activist, ...record };
+    },
+  });
+}

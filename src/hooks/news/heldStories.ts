@@ -1,0 +1,38 @@
+import { matchesSearch } from '@domain/common/text';
+import { newestFirst, type HeldFeed } from '@domain/news/feed';
+import { searchableText, storyTerms } from '@domain/news/search';
+import type { Story } from '@domain/news/story';
+import { queryClient } from '@/services/cache';
+
+export const FEEDS = ['news', 'feed'];
+export const SEARCHES = ['news', 'search'];
+
+const heldFeeds = () => queryClient.getQueriesData<HeldFeed>({ queryKey: FEEDS });
+const storiesInFeeds = () => heldFeeds().flatMap(([, feed]) => feed?.stories ?? []);
+
+export function listedCopyOf(storyId: string): Story | undefined {
+  const searches = queryClient.getQueriesData<Story[]>({ queryKey: SEARCHES });
+  const found = searches.flatMap(([, stories]) => stories ?? []);
+  return [...storiesInFeeds(), ...found].find(({ id }) => id === storyId);
+}
+
+/** Undefined when nothing matches, since the server may still have some. */
+export function searchHeldStories(search: string): Story[] | undefined {
+  const wanted = storyTerms(search).join(' ');
+  const found = storiesInFeeds().filter((story) => matchesSearch(searchableText(story), wanted));
+  return found.length > 0 ? newestFirst(found, []) : undefined;
+}
+
+/** A refresh of Home does not download counts, so its cards learn them from the open story. */
+export function showInFeeds(story: Story): void {
+  for (const [key, feed] of heldFeeds()) {
+    if (!feed?.stories.some(({ id }) => id === story.id)) continue;
+    const stories = feed.stories.map((held) => (held.id === story.id ? story : held));
+    const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt;
+    queryClient.setQueryData(key, { ...feed, stories }, { updatedAt });
+  }
+}
+
+export function refreshOpenFeed(): void {
+  void queryClient.invalidateQueries({ queryKey: FEEDS });
+}

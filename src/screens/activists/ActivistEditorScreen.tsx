@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { activistInput, type Activist, type ListingRecord } from '@domain/activists/activist';
+import type { WithId } from '@domain/common/stored';
+import { ActivistFields } from '@/components/activists/ActivistFields';
+import { Form } from '@/components/forms/fields';
+import { Button } from '@/components/ui/Button';
+import { Meta } from '@/components/ui/Meta';
+import { ReadView } from '@/components/ui/ReadView';
+import { Screen } from '@/components/ui/Screen';
+import { ACTIVIST_READS, useActivistToEdit } from '@/hooks/activists/useActivists';
+import { useForm } from '@/hooks/useForm';
+import { useCall } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/route';
+
+export function ActivistEditorScreen({ route }: ScreenProps<'ActivistEditor'>) {
+  const activistId = route.params?.activistId;
+  return activistId ? <StoredEntryEditor activistId={activistId} visit={route.key} /> : <Editor />;
+}
+
+function StoredEntryEditor({ activistId, visit }: { activistId: string; visit: string }) {
+  const { t } = useTranslation();
+  const read = useActivistToEdit(activistId, visit);
+  if (read.data) return <Editor stored={read.data} />;
+  return (
+    <Screen leading="close" title={t('activists.editor.edit')}>
+      <ReadView read={read} />
+    </Screen>
+  );
+}
+
+function Editor({ stored }: { stored?: WithId<Activist & ListingRecord> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [activistId] = useState(() => stored?.id ?? randomUUID());
+  const form = useForm({
+    schema: activistInput,
+    initial: {
+      name: stored?.name ?? '',
+      role: stored?.role ?? '',
+      region: stored?.region ?? '',
+      summary: stored?.summary ?? '',
+      sourceLinks: stored?.sourceLinks ?? [''],
+      basis: stored?.basis ?? '',
+      basisNote: stored?.basisNote ?? '',
+    },
+    // A draft of an older version must not undo another moderator's correction.
+    draft: stored ? `activist ${stored.id} ${stored.updatedAt}` : 'activist',
+    onSubmit: (entry): unknown => save.run({ activistId, isNew: !stored, entry }),
+  });
+  const save = useCall('saveActivist', {
+    refresh: ACTIVIST_READS,
+    done: t('activists.editor.saved'),
+    onDone() {
+      form.discardDraft();
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen
+      leading="close"
+      title={t(stored ? 'activists.editor.edit' : 'activists.editor.add')}
+      footer={
+        <>
+          {form.submitCount > 0 && !form.isValid && (
+            <Meta
+              icon="alert-circle-outline"
+              color="danger"
+              label={t('activists.editor.incomplete')}
+            />
+          )}
+          <Button
+            variant="accent"
+            label={t('activists.editor.publish')}
+            write={save}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Form form={form}>
+        <ActivistFields />
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { FEED_PAGE, refreshFloor, withChanges, type HeldFeed } from '@domain/news/feed';
+import {
+  picturePath,
+  type FeedHead,
+  type PictureSize,
+  type StoredStory,
+  type Story,
+  type Topic,
+} from '@domain/news/story';
+import { readDoc, readList, type Filter } from './database';
+import { functionUrl } from './settings';
+
+export function pictureUrl(story: Story, size: PictureSize): string | null {
+  const path = picturePath(story, size);
+  return path && functionUrl(path);
+}
+
+const about = (topic: Topic | null): Filter[] => (topic ? [['topic', '==', topic]] : []);
+
+/** A page of the feed, from its top or from below a position. */
+export function readStories(topic: Topic | null, after?: string): Promise<Story[]> {
+  return readList<StoredStory>('news', {
+    where: after ? [...about(topic), ['position', '<', after]] : about(topic),
+    orderBy: [['position', 'desc']],
+    limit: FEED_PAGE,
+  });
+}
+
+/** Brings a feed up to date, downloading only the stories that the phone lacks. */
+export async function refreshFeed(topic: Topic | null, held?: HeldFeed): Promise<HeldFeed> {
+  // The head goes first: a story stored between the two reads then comes twice rather than never.
+  const revision = (await readDoc<FeedHead>('newsFeed/head'))?.revision ?? 0;
+  if (held?.revision === revision) return held;
+  // A revision only goes back when the database has been restored.
+  if (!held || revision < held.revision)
+    return withChanges(undefined, await readStories(topic), revision);
+
+  const changed = await readList<StoredStory>('news', {
+    where: [
+      ...about(topic),
+      ['position', '>=', refreshFloor(held)],
+      ['revision', '>', held.revision],
+    ],
+    orderBy: [
+      ['position', 'desc'],
+      ['revision', 'desc'],
+    ],
+    limit: FEED_PAGE,
+  });
+  return withChanges(held, changed, revision);
+}
