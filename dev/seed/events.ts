@@ -21,7 +21,7 @@ const SAMPLES: [inDays: number, category: EventCategory, title: string, place: s
   [
     -8,
     'culture',
-    'Cena de fin de año para quienes están lejos de casa',
+    'Almuerzo criollo para quienes están lejos de casa',
     'Casa Ejemplo, Ciudad de México',
   ],
 ];

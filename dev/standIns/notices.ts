@@ -5,24 +5,27 @@ import type { StandIn } from '../stack/standIns';
 const REGISTER = [
   {
     daysAgo: 4,
-    title: 'Sample notice: comment period on an invented form for remittances to Cuba',
-    abstract: null,
+    title: 'Aviso de muestra: consulta pública sobre un formulario de remesas',
+    abstract: 'An invented notice about remittances to Cuba.',
   },
   {
     daysAgo: 16,
-    title: 'Sample notice: invented change to an information collection',
-    abstract: 'An invented notice about visa paperwork for Cuban applicants.',
+    title: 'Aviso de muestra: nueva edición de una planilla de visas para cubanos',
+    abstract: null,
   },
   {
     daysAgo: 6,
-    title: 'Sample notice: invented safety zone for a regatta',
+    title: 'Aviso de muestra: zona de seguridad para una regata',
     abstract: 'It matched only in its full text.',
   },
 ];
 
 const AGENCY_NEWS = [
-  { daysAgo: 2, title: 'Sample alert: invented Q&amp;amp;A session for Cuban families' },
-  { daysAgo: 3, title: 'Sample alert: invented office hours for employers' },
+  {
+    daysAgo: 2,
+    title: 'Aviso de muestra: sesión &amp;quot;Pregunta sin pena&amp;quot; para familias cubanas',
+  },
+  { daysAgo: 3, title: 'Aviso de muestra: horario de atención a empleadores' },
 ];
 
 const instantOf = (daysAgo: number) => Date.now() - daysAgo * DAY;
@@ -51,7 +54,7 @@ export const standIn: StandIn = async ({ url }) => {
     response
       .type('application/rss+xml')
       .send(
-        `<rss version="2.0"><channel><title>Sample alerts</title>${items.join('')}</channel></rss>`,
+        `<rss version="2.0"><channel><title>Avisos de muestra</title>${items.join('')}</channel></rss>`,
       );
   });
 

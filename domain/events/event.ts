@@ -16,7 +16,7 @@ export const eventDetails = z.object({
   place: line(0, EVENT_PLACE_MAX),
   url: webAddress,
 });
-export type EventDetails = z.output<typeof eventDetails>;
+type EventDetails = z.output<typeof eventDetails>;
 
 export type NoticeSource = 'federalRegister' | 'uscis';
 

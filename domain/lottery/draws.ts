@@ -28,7 +28,7 @@ export interface LotterySummary {
 export const LOTTERY_SUMMARY_PATH = 'lottery/summary';
 export const lotteryDayPath = (day: Day) => `lotteryDays/${day}`;
 
-export interface CubanNumbers {
+interface CubanNumbers {
   centena: string | undefined;
   fijo: string | undefined;
   corridos: [string | undefined, string | undefined];

@@ -24,7 +24,7 @@ export function lastDrawHeld(now: number): { day: Day; slot: Slot } {
   return { day: shiftDay(day, -1), slot: 'night' };
 }
 
-export type DrawStatus = 'complete' | 'partial' | 'notHeld' | 'awaited' | 'missing';
+type DrawStatus = 'complete' | 'partial' | 'notHeld' | 'awaited' | 'missing';
 
 export function drawStatus(draw: Draw | undefined, heldAt: number, now: number): DrawStatus {
   if (draw) return isComplete(draw) ? 'complete' : 'partial';

@@ -36,7 +36,7 @@ export interface RateBoard {
 
 export const RATE_BOARD_PATH = 'rates/board';
 
-export interface Rate {
+interface Rate {
   day: Day;
   cup: number;
 }
@@ -74,7 +74,15 @@ export function latestRate(rates: InformalRates, currency: Currency): LatestRate
   return { ...latest, change: isComparable ? percentChange(previous.cup, latest.cup) : null };
 }
 
-export interface Trend {
+/** The currencies quoted on the newest day, for places with no room to date an older figure. */
+export function newestRates(rates: InformalRates): { currency: Currency; rate: LatestRate }[] {
+  return CURRENCIES.flatMap((currency) => {
+    const rate = latestRate(rates, currency);
+    return rate?.day === rates.lastDay ? { currency, rate } : [];
+  });
+}
+
+interface Trend {
   low: number;
   high: number;
   change: number;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CURRENCIES, latestRate, type InformalRates } from '@domain/rates/rates';
+import { newestRates, type InformalRates } from '@domain/rates/rates';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ShareCardSheet } from '@/components/ui/ShareCardSheet';
 import { Text } from '@/components/ui/Text';
@@ -30,34 +30,29 @@ export function RatesShareSheet({ rates, onClose }: { rates: InformalRates; onCl
         </Text>
       </Stack>
       <Stack gap={6}>
-        {CURRENCIES.map((currency) => {
-          const rate = latestRate(rates, currency);
-          return (
-            rate?.day === rates.lastDay && (
-              <Row key={currency} style={styles.rate}>
-                <Stack gap={0} grow>
-                  <Text variant="strong" color="white">
-                    1 {currency}
+        {newestRates(rates).map(({ currency, rate }) => (
+          <Row key={currency} style={styles.rate}>
+            <Stack gap={0} grow>
+              <Text variant="strong" color="white">
+                1 {currency}
+              </Text>
+              {rate.change !== null && (
+                <Row gap={4}>
+                  <ChangeArrow change={rate.change} color="accent" />
+                  <Text variant="caption" color="onGradientMuted">
+                    {words.signed(rate.change)}
                   </Text>
-                  {rate.change !== null && (
-                    <Row gap={4}>
-                      <ChangeArrow change={rate.change} color="accent" />
-                      <Text variant="caption" color="onGradientMuted">
-                        {words.signed(rate.change)}
-                      </Text>
-                    </Row>
-                  )}
-                </Stack>
-                <Text variant="display" color="white">
-                  {words.money(rate.cup)}
-                </Text>
-                <Text variant="caption" color="onGradientMuted">
-                  CUP
-                </Text>
-              </Row>
-            )
-          );
-        })}
+                </Row>
+              )}
+            </Stack>
+            <Text variant="display" color="white">
+              {words.money(rate.cup)}
+            </Text>
+            <Text variant="caption" color="onGradientMuted">
+              CUP
+            </Text>
+          </Row>
+        ))}
       </Stack>
       <Text variant="caption" color="onGradientMuted">
         {t('rates.footnote', { credit: words.credit(rates) })}

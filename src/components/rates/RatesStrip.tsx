@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CURRENCIES, isStale, latestRate } from '@domain/rates/rates';
+import { isStale, newestRates } from '@domain/rates/rates';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -26,7 +26,7 @@ export function RatesStrip() {
   if (!data?.informal) return null;
 
   const { informal } = data;
-  const rates = CURRENCIES.map((currency) => ({ currency, rate: latestRate(informal, currency) }));
+  const rates = newestRates(informal);
   const isOld = isStale(informal, now);
   const note = `${isOld ? t('rates.updated', { when: format.dayAndTime(informal.asOf) }) : t('rates.informal')} · ${words.credit(informal)}`;
   const spoken = rates.map(({ currency, rate }) => words.spoken(currency, rate));
@@ -39,18 +39,15 @@ export function RatesStrip() {
     >
       <Stack gap={2} grow>
         <Row wrap gap={4} justify="space-between">
-          {rates.map(
-            ({ currency, rate }) =>
-              rate && (
-                <Row key={currency} gap={3} style={styles.rate}>
-                  <Text variant="caption" color="muted">
-                    {currency}
-                  </Text>
-                  <Text variant="label">{words.money(rate.cup)}</Text>
-                  <ChangeArrow change={rate.change} />
-                </Row>
-              ),
-          )}
+          {rates.map(({ currency, rate }) => (
+            <Row key={currency} gap={3} style={styles.rate}>
+              <Text variant="caption" color="muted">
+                {currency}
+              </Text>
+              <Text variant="label">{words.money(rate.cup)}</Text>
+              <ChangeArrow change={rate.change} />
+            </Row>
+          ))}
         </Row>
         <Text variant="caption" color={isOld ? 'accentText' : 'muted'}>
           {note}

@@ -12,7 +12,7 @@ export const events: typeof spanish = {
     culture: 'Culture',
     politics: 'Politics',
   },
-  sources: { federalRegister: 'US Federal Register notice', uscis: 'USCIS notice' },
+  sources: { federalRegister: 'published in the Federal Register', uscis: 'published by USCIS' },
   sample: 'sample data',
   today: 'Today',
   tomorrow: 'Tomorrow',

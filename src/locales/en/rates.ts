@@ -18,7 +18,7 @@ export const rates: typeof spanish = {
   tooFewDays: 'This period does not have enough days of {{currency}} for a chart yet.',
   about: 'These are reference values, not offers to buy or sell. Days follow Havana time.',
   share: 'Share the rates',
-  footnote: 'Informal market · reference values · {{credit}}',
+  footnote: 'Informal market · {{credit}}\nThese are reference values.',
   onlyOfficial: 'For now we only have the official rate. The street price may differ.',
   empty: {
     title: 'No rates yet',
@@ -27,7 +27,7 @@ export const rates: typeof spanish = {
   official: {
     title: 'Official {{currency}} rate',
     source: 'Central Bank of Cuba',
-    none: 'No official rate is published for {{currency}}.',
+    none: 'We have none for this currency.',
   },
   calculator: {
     title: 'Calculator',

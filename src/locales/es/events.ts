@@ -13,7 +13,7 @@ export const events = {
     culture: 'Cultura',
     politics: 'Política',
   },
-  sources: { federalRegister: 'aviso del Registro Federal de EE. UU.', uscis: 'aviso de USCIS' },
+  sources: { federalRegister: 'publicado en el Registro Federal', uscis: 'publicado por USCIS' },
   sample: 'datos de muestra',
   today: 'Hoy',
   tomorrow: 'Mañana',

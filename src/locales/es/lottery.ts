@@ -3,8 +3,8 @@ export const lottery = {
   regions: { cuba: 'Cuba', florida: 'Florida' },
   slots: { midday: 'Mediodía', night: 'Noche' },
   heldAt: {
-    midday: 'Sorteo de la 1:30 p. m. en Miami',
-    night: 'Sorteo de las 9:45 p. m. en Miami',
+    midday: 'Sorteo de la 1:30 p.m., hora de Miami',
+    night: 'Sorteo de las 9:45 p.m., hora de Miami',
   },
   today: 'hoy en Florida',
   yesterday: 'ayer en Florida',

@@ -12,13 +12,13 @@ export const rates = {
   sinceDayBefore: 'cambio desde el día anterior',
   stale: 'Estas tasas no están al día. Confírmalas antes de cambiar dinero.',
   axisDay: 'd MMM',
-  trend: 'Mín. {{low}} · Máx. {{high}} · {{change}} en el período',
+  trend: 'Mín. {{low}} · Máx. {{high}} · {{change}} en total',
   tooFewDays:
     'Aún no hay suficientes días de {{currency}} en este período para dibujar la gráfica.',
   about:
     'Son valores de referencia, no ofertas de compra ni de venta. Los días se cuentan con la hora de La Habana.',
   share: 'Compartir las tasas',
-  footnote: 'Mercado informal · valores de referencia · {{credit}}',
+  footnote: 'Mercado informal · {{credit}}\nSon valores de referencia.',
   onlyOfficial: 'Por ahora solo tenemos la tasa oficial. En la calle el precio puede ser distinto.',
   empty: {
     title: 'Aún no hay tasas',
@@ -27,7 +27,7 @@ export const rates = {
   official: {
     title: 'Tasa oficial del {{currency}}',
     source: 'Banco Central de Cuba',
-    none: 'No hay una tasa oficial publicada para el {{currency}}.',
+    none: 'No la tenemos para esta moneda.',
   },
   calculator: {
     title: 'Calculadora',

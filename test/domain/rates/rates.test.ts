@@ -4,6 +4,7 @@ import { HOUR } from '@domain/common/time';
 import {
   isStale,
   latestRate,
+  newestRates,
   packSeries,
   percentChange,
   rateHistory,
@@ -70,6 +71,11 @@ describe('latestRate', () => {
   it('has nothing for a currency that was never quoted', () => {
     expect(latestRate(withDollar(900), 'MLC')).toBeNull();
   });
+});
+
+it('leaves an older figure out of the newest day’s rates', () => {
+  expect(newestRates(withDollar(905, 910))).toMatchObject([{ currency: 'USD' }]);
+  expect(newestRates(withDollar(905, undefined))).toEqual([]);
 });
 
 describe('a range', () => {

@@ -40,7 +40,7 @@ describe('notices', () => {
         source: 'uscis',
         category: 'migration',
         isSample: true,
-        title: expect.stringContaining('Q&A session'),
+        title: expect.stringContaining('"Pregunta sin pena"'),
       },
       { source: 'federalRegister', category: 'economy', day: shiftDay(today, -4) },
       { source: 'federalRegister', category: 'migration' },
