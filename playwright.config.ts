@@ -8,7 +8,7 @@ joinStack();
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'tmp/playwright',
-  tsconfig: 'tsconfig.json',
+  tsconfig: 'dev/tsconfig.json',
   workers: 2,
   timeout: 240_000,
   // A function's first call starts a process for it.

@@ -11,7 +11,9 @@ import { Toasts } from '@/components/ui/Toasts';
 import { COLUMN_WIDTH } from '@/constants/layout';
 import { makeStyles, ThemeProvider } from '@/context/theme';
 import { useDeviceNotifications } from '@/hooks/inbox/useDeviceNotifications';
+import { useQuizSync } from '@/hooks/migration/useQuizSync';
 import { useReceiptRetry } from '@/hooks/pro/useReceiptRetry';
+import { useTimerAlarm } from '@/hooks/recipes/useTimerAlarm';
 import { useBackEnd } from '@/hooks/useBackEnd';
 import { useStartUp } from '@/hooks/useStartUp';
 import { Navigator } from '@/navigation/Navigator';
@@ -47,6 +49,8 @@ function Connected() {
   useBackEnd();
   useDeviceNotifications();
   useReceiptRetry();
+  useQuizSync();
+  useTimerAlarm();
   return (
     <AppLockGate>
       <Navigator />

@@ -41,6 +41,8 @@ export async function startStack({
   const standIns = await startStandIns(host, isLive);
   const ownSecrets: object = isLive ? JSON.parse(process.env.ORILLAS_SECRETS ?? '{}') : {};
   const environment = {
+    // Scripts that run server code, such as the seed, get the local adapters through this.
+    TSX_TSCONFIG_PATH: 'dev/tsconfig.json',
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,

@@ -32,6 +32,7 @@ export interface Receipt {
 /** signatures/{id}: read by its signer alone. */
 export interface Signature extends z.output<typeof signer> {
   campaignId: string;
+  campaignTitle: string;
   userId: string | null;
   signedAt: number;
   accountAge: AccountAge;

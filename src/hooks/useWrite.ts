@@ -79,11 +79,11 @@ export function useWrite<Input = void, Output = void>(
 /** A write that is one callable. Its contract says who may make it. */
 export function useCall<Name extends CallName>(
   name: Name,
-  options?: WriteOptions<CallInput<Name>, CallOutput<Name>>,
+  options?: WriteOptions<CallInput<Name>, CallOutput<Name>> & { timeout?: number },
 ) {
   return useWrite(
     calls[name].needs,
-    (input: CallInput<Name>) => callFunction(name, input),
+    (input: CallInput<Name>) => callFunction(name, input, options?.timeout),
     options,
   );
 }

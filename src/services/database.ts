@@ -12,6 +12,7 @@ import {
   where,
   type WhereFilterOp,
 } from 'firebase/firestore/lite';
+import { problemOf } from '@domain/api/problem';
 import type { WithId } from '@domain/common/stored';
 import { firestore } from './firebase';
 import { reach } from './transport';
@@ -39,6 +40,13 @@ const matching = (path: string, filters: Filter[] = []) =>
 export async function readDoc<T>(path: string): Promise<WithId<T> | null> {
   const snapshot = await reach(getDoc(doc(firestore, path)));
   return snapshot.exists() ? { ...(snapshot.data() as T), id: snapshot.id } : null;
+}
+
+/** For a document whose rules answer alike when it is hidden and when it never existed. */
+export function readDocIfAllowed<T>(path: string): Promise<WithId<T> | null> {
+  return readDoc<T>(path).catch((error: unknown) =>
+    problemOf(error).reason === 'notAllowed' ? null : Promise.reject(error),
+  );
 }
 
 export async function readPage<T>(

@@ -31,6 +31,7 @@ function matching(collection, filters = []) {
 
 export const database = {
   readDoc: async (path) => (backEnd.documents[path] ? withId(path) : null),
+  readDocIfAllowed: (path) => database.readDoc(path),
   readList: async (path, { where }) => matching(path, where),
   readPage: async (path, { where }) => ({ items: matching(path, where), next: null }),
   readCount: async (path, filters) => matching(path, filters).length,

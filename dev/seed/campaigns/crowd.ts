@@ -39,6 +39,7 @@ export async function addCrowd(
     const seed = `${index} ${campaignId}`;
     const signature: Signature = {
       campaignId,
+      campaignTitle: stored.campaign.get('title'),
       userId: null,
       displayName: `${pickBy(`${seed} name`, NAMES)} ${String.fromCharCode(65 + (index % 22))}.`,
       country: pickBy<string>(seed, index % 31 ? COUNTRIES : RARE_COUNTRIES),

@@ -22,7 +22,8 @@ interface News extends Pick<Notice, 'params' | 'at'> {
 type Writer = Transaction | WriteBatch;
 
 function noticeOf({ campaignId, title, ...news }: News): Notice {
-  return { ...news, area: 'campaigns', subject: title, path: `/${campaignPath(campaignId)}` };
+  const path = `/${campaignPath(campaignId)}${news.event === 'update' ? '?tab=updates' : ''}`;
+  return { ...news, area: 'campaigns', subject: title, path };
 }
 
 /** One write, however many signed. An event is told once for each set of params. */

@@ -40,6 +40,7 @@ export async function sign(
       return {
         ...signer,
         campaignId,
+        campaignTitle: campaign.title,
         userId: uid,
         signedAt: now,
         accountAge: accountAge(account.createdAt, now),

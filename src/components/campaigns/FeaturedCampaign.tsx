@@ -1,3 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { statusAt } from '@domain/campaigns/campaign';
+import { Card } from '@/components/ui/Card';
+import { Meta } from '@/components/ui/Meta';
+import { Text } from '@/components/ui/Text';
+import { useCampaignList } from '@/hooks/campaigns/useCampaigns';
+import { useNow } from '@/hooks/useNow';
+import { CampaignProgress } from './CampaignParts';
+
+/** The campaign that is trending most, for Home. */
 export function FeaturedCampaign() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const campaign = useCampaignList('trending', null, 1).data?.[0];
+  if (!campaign || statusAt(campaign, now) !== 'active') return null;
+  return (
+    <Card gap={8} onPress={() => navigation.navigate('Campaign', { campaignId: campaign.id })}>
+      <Meta icon="bullhorn-outline" color="accentText" label={t('campaigns.featured')} />
+      <Text variant="strong">{campaign.title}</Text>
+      <CampaignProgress campaign={campaign} />
+    </Card>
+  );
 }

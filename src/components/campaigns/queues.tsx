@@ -1,3 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Queue } from '@/components/moderation/queue';
+import { ReportedQueue } from '@/components/moderation/ReportedQueue';
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { PagedList } from '@/components/ui/PagedList';
+import {
+  countPending,
+  listBursts,
+  useBursts,
+  useReviewQueue,
+} from '@/hooks/campaigns/useCampaignWork';
+import { countReported } from '@/hooks/moderation/useStaffWork';
+import { useFormat } from '@/hooks/useFormat';
+import { RejectSheet } from './RejectSheet';
+import { ReviewCard } from './ReviewCard';
 
-export const campaignsQueues: Queue[] = [];
+function PendingCampaigns() {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      read={useReviewQueue()}
+      empty={{
+        icon: 'check-all',
+        tone: 'success',
+        title: t('moderation.queue.emptyTitle'),
+        message: t('campaigns.review.none'),
+      }}
+      renderItem={(item) => <ReviewCard key={item.id} item={item} />}
+    />
+  );
+}
+
+function ReportedCampaigns() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [chosen, setChosen] = useState<{ id: string; title: string }>();
+  return (
+    <>
+      <ReportedQueue
+        kind="campaign"
+        onOpen={({ targetId }) => navigation.navigate('Campaign', { campaignId: targetId })}
+        renderActions={({ targetId: id, title }) => (
+          <Button
+            grow
+            variant="danger"
+            icon="close"
+            label={t('moderation.queue.remove')}
+            onPress={() => setChosen({ id, title })}
+          />
+        )}
+      />
+      {chosen && (
+        <RejectSheet campaign={chosen} decision="takeDown" onClose={() => setChosen(undefined)} />
+      )}
+    </>
+  );
+}
+
+function Bursts() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      read={useBursts()}
+      empty={{
+        icon: 'check-all',
+        tone: 'success',
+        title: t('moderation.queue.emptyTitle'),
+        message: t('campaigns.audit.noBursts'),
+      }}
+      renderItem={({ id, title, startsAt, fromNewAccounts }) => (
+        <ListGroup>
+          <ListRow
+            icon="chart-timeline-variant"
+            tone="accent"
+            title={title}
+            detail={t('campaigns.audit.burst', {
+              count: fromNewAccounts,
+              when: format.dayAndTime(startsAt),
+            })}
+            onPress={() => navigation.navigate('SignatureAudit', { campaignId: id })}
+          />
+        </ListGroup>
+      )}
+    />
+  );
+}
+
+export const campaignsQueues: Queue[] = [
+  {
+    id: 'campaigns',
+    label: 'common.community.campaigns',
+    count: countPending,
+    List: PendingCampaigns,
+  },
+  {
+    id: 'reportedCampaigns',
+    label: 'campaigns.review.reported',
+    count: () => countReported('campaign'),
+    List: ReportedCampaigns,
+  },
+  {
+    id: 'bursts',
+    label: 'campaigns.audit.bursts',
+    count: async () => (await listBursts()).length,
+    List: Bursts,
+  },
+];

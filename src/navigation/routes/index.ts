@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { NotFoundScreen } from '@/screens/common/NotFoundScreen';
+import { MissingPage } from '@/components/ui/MissingPage';
 import type { Routes } from '../route';
 import type { TabParams } from '../Tabs';
 import { accountRoutes, type AccountParams } from './account';
@@ -69,5 +69,5 @@ export const routes: Routes<Omit<RootParams, 'Tabs'>> = {
   ...recipesRoutes,
   ...servicesRoutes,
   ...settingsRoutes,
-  NotFound: { screen: () => NotFoundScreen, path: '*' },
+  NotFound: { screen: () => MissingPage, path: '*' },
 };

@@ -1,8 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivistsSegment } from '@/components/activists/ActivistsSegment';
 import { BlogSegment } from '@/components/blog/BlogSegment';
 import { CampaignsSegment } from '@/components/campaigns/CampaignsSegment';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import type { TabParams } from '@/navigation/Tabs';
@@ -14,6 +16,7 @@ export function CommunityScreen({
   route,
 }: BottomTabScreenProps<TabParams, 'Community'>) {
   const { t } = useTranslation();
+  const [isSearching, setIsSearching] = useState(false);
   const segment = SEGMENTS.find((name) => name === route.params?.segment) ?? 'campaigns';
   return (
     <Screen
@@ -21,6 +24,15 @@ export function CommunityScreen({
       title={t('common.tabs.Community')}
       scroll={false}
       banner={false}
+      actions={
+        segment === 'campaigns' && (
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={t(isSearching ? 'common.close' : 'campaigns.searchAndFilter')}
+            onPress={() => setIsSearching(!isSearching)}
+          />
+        )
+      }
       below={
         <Segmented
           options={SEGMENTS.map((value) => ({ value, label: t(`common.community.${value}`) }))}
@@ -29,7 +41,7 @@ export function CommunityScreen({
         />
       }
     >
-      {segment === 'campaigns' && <CampaignsSegment />}
+      {segment === 'campaigns' && <CampaignsSegment isSearching={isSearching} />}
       {segment === 'blog' && <BlogSegment />}
       {segment === 'activists' && <ActivistsSegment />}
     </Screen>

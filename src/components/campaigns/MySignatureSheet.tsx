@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { statusAt } from '@domain/campaigns/campaign';
+import type { Signature } from '@domain/campaigns/signing';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { ToggleRow } from '@/components/ui/Toggle';
+import { CAMPAIGNS, useCampaign } from '@/hooks/campaigns/useCampaigns';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useCall } from '@/hooks/useWrite';
+import { useNameSwitch } from './SignSheet';
+
+interface Props {
+  signature: Signature;
+  onOpenCampaign?(): void;
+  onClose(): void;
+}
+
+export function MySignatureSheet({ signature, onOpenCampaign, onClose }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { campaignId, displayName, country, signedAt, showsName } = signature;
+  const campaign = useCampaign(campaignId).data;
+  const nameSwitch = useNameSwitch(showsName);
+  const setShown = useCall('setNameShown', { refresh: [CAMPAIGNS] });
+  const withdraw = useCall('withdrawSignature', {
+    refresh: [CAMPAIGNS],
+    done: t('campaigns.withdraw.done'),
+  });
+
+  async function askToWithdraw() {
+    onClose();
+    const question = {
+      title: t('campaigns.withdraw.question'),
+      message: t('campaigns.withdraw.effect'),
+      action: t('campaigns.withdraw.confirm'),
+    };
+    if (await confirm(question)) await withdraw.run({ campaignId });
+  }
+
+  return (
+    <Sheet
+      title={t('campaigns.problems.alreadySigned')}
+      subtitle={signature.campaignTitle}
+      onClose={onClose}
+    >
+      <Text>
+        {t('campaigns.sign.record', {
+          day: format.day(signedAt),
+          name: displayName,
+          country: format.country(country),
+        })}
+      </Text>
+      {signature.voidingId && (
+        <Callout tone="accent" message={t('campaigns.problems.signatureVoided')} />
+      )}
+      <Card inset flush>
+        <ToggleRow
+          {...nameSwitch}
+          detail={setShown.isBusy ? t('campaigns.sign.saving') : nameSwitch.detail}
+          value={showsName}
+          onChange={(shows) => setShown.run({ campaignId, showsName: shows })}
+        />
+      </Card>
+      {campaign && onOpenCampaign && (
+        <Button variant="outline" label={t('campaigns.open')} onPress={onOpenCampaign} />
+      )}
+      {campaign && statusAt(campaign, now) === 'active' && (
+        <Button
+          variant="danger"
+          label={t('campaigns.withdraw.action')}
+          write={withdraw}
+          onPress={askToWithdraw}
+        />
+      )}
+    </Sheet>
+  );
+}

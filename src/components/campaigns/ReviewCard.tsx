@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReviewItem } from '@domain/campaigns/review';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Meta } from '@/components/ui/Meta';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { AFTER_DECISION } from '@/hooks/campaigns/useCampaignWork';
+import { useDeadline } from '@/hooks/campaigns/useDeadline';
+import { useFormat } from '@/hooks/useFormat';
+import { useCall } from '@/hooks/useWrite';
+import { confirm } from '@/components/ui/confirm';
+import { CampaignCover, StatusPill, type OfCampaign } from './CampaignParts';
+import { CampaignCause } from './CampaignSummary';
+import { RejectionNote, RejectSheet } from './RejectSheet';
+
+export function ReviewButtons({ campaign }: OfCampaign) {
+  const { t } = useTranslation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const moderate = useCall('moderateCampaign', {
+    refresh: AFTER_DECISION,
+    done: t('campaigns.review.done.approve'),
+  });
+  async function approve() {
+    const question = {
+      title: t('campaigns.review.question'),
+      message: campaign.title,
+      action: t('campaigns.review.publish'),
+      isDestructive: false,
+    };
+    if (await confirm(question))
+      await moderate.run({ campaignId: campaign.id, decision: 'approve' });
+  }
+  return (
+    <Row>
+      <Button
+        grow
+        variant="danger"
+        icon="close"
+        label={t('campaigns.review.refuse')}
+        onPress={() => setIsRejecting(true)}
+      />
+      <Button
+        grow
+        icon="check"
+        label={t('campaigns.review.approve')}
+        write={moderate}
+        onPress={approve}
+      />
+      {isRejecting && (
+        <RejectSheet campaign={campaign} decision="reject" onClose={() => setIsRejecting(false)} />
+      )}
+    </Row>
+  );
+}
+
+/** The whole text and the cover, so that nothing is approved unseen. */
+export function ReviewCard({ item }: { item: ReviewItem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { organiserName, earlierRejection } = item;
+  return (
+    <Card flush testID={`review ${item.title}`}>
+      {item.coverId && <CampaignCover campaign={item} shape="hero" />}
+      <Stack padded>
+        <Row wrap justify="space-between">
+          <Row gap={6}>
+            {earlierRejection ? (
+              <Pill tone="accent" icon="refresh" label={t('campaigns.review.resent')} />
+            ) : (
+              <StatusPill status="pending" />
+            )}
+            <Pill label={t(`campaigns.category.${item.category}`)} />
+          </Row>
+          <Text variant="caption" color="muted">
+            {format.ago(item.createdAt)}
+          </Text>
+        </Row>
+        <Text variant="heading" role="heading" serif>
+          {item.title}
+        </Text>
+        {earlierRejection && <RejectionNote rejection={earlierRejection} kind="earlier" />}
+        <CampaignCause campaign={item} />
+        <Row wrap gap={12}>
+          <Meta icon="flag-outline" label={t('campaigns.review.goal', { goal: item.goal })} />
+          <Meta icon="calendar-blank-outline" label={useDeadline(item).short} />
+          {item.namesPerson && (
+            <Meta
+              icon="account-check-outline"
+              color="accentText"
+              label={t('campaigns.review.consent')}
+            />
+          )}
+        </Row>
+        <Card inset flush>
+          <ListRow
+            leading={<Avatar name={organiserName} />}
+            title={
+              item.usesAlias ? t('campaigns.review.alias', { name: organiserName }) : organiserName
+            }
+            detail={t('campaigns.review.record', item.record)}
+          />
+        </Card>
+        <Button
+          variant="ghost"
+          compact
+          icon="eye-outline"
+          label={t('campaigns.review.preview')}
+          onPress={() => navigation.navigate('Campaign', { campaignId: item.id })}
+        />
+        {item.isOwn ? (
+          <Callout message={t('campaigns.problems.ownCampaign')} />
+        ) : (
+          <ReviewButtons campaign={item} />
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { campaignPagePath } from '@domain/campaigns/campaign';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { ShareCardSheet } from '@/components/ui/ShareCardSheet';
+import { Text } from '@/components/ui/Text';
+import { publicUrl } from '@/services/settings';
+import { shareLink } from '@/services/shareLink';
+import { CampaignCover, CampaignProgress, type OfCampaign } from './CampaignParts';
+
+/** It says nothing of whoever shares it. */
+export function CampaignPoster({ campaign }: OfCampaign) {
+  return (
+    <Card inset flush>
+      <CampaignCover campaign={campaign} shape="card" />
+      <Stack padded>
+        <Text variant="heading" serif>
+          {campaign.title}
+        </Text>
+        <CampaignProgress campaign={campaign} />
+      </Stack>
+    </Card>
+  );
+}
+
+export function ShareCampaignSheet({ campaign, onClose }: OfCampaign & { onClose(): void }) {
+  const { t } = useTranslation();
+  return (
+    <ShareCardSheet
+      title={t('campaigns.share.title')}
+      fileName="orillas-campana.png"
+      onClose={onClose}
+      alternative={{
+        icon: 'link-variant',
+        label: t('campaigns.share.link'),
+        onPress: () => shareLink(campaign.title, publicUrl(campaignPagePath(campaign.id))),
+      }}
+    >
+      <CampaignPoster campaign={campaign} />
+    </ShareCardSheet>
+  );
+}

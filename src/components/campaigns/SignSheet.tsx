@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { signer } from '@domain/campaigns/signing';
+import { CountryField, Form, TextField, ToggleField } from '@/components/forms/fields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { CAMPAIGNS } from '@/hooks/campaigns/useCampaigns';
+import { useForm } from '@/hooks/useForm';
+import { useCall } from '@/hooks/useWrite';
+import { haptic, toast } from '@/services/feedback';
+import { useSession } from '@/state/session';
+import type { OfCampaign } from './CampaignParts';
+
+export function useNameSwitch(showsName: boolean) {
+  const { t } = useTranslation();
+  return showsName
+    ? ({
+        title: t('campaigns.sign.showName'),
+        detail: t('campaigns.sign.shown'),
+        icon: 'eye-outline',
+        tone: 'accent',
+      } as const)
+    : ({
+        title: t('campaigns.sign.showName'),
+        detail: t('campaigns.sign.hidden'),
+        icon: 'shield-lock-outline',
+        tone: 'success',
+      } as const);
+}
+
+export function SignSheet({ campaign, onClose }: OfCampaign & { onClose(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useSession((session) => session.account);
+  const [requestId] = useState(randomUUID);
+  const form = useForm({
+    schema: signer,
+    initial: {
+      displayName: account?.displayName ?? '',
+      country: account?.country ?? '',
+      showsName: false,
+    },
+    onSubmit: (values): Promise<boolean> =>
+      sign.run({ ...values, campaignId: campaign.id, requestId }),
+  });
+  const sign = useCall('signCampaign', {
+    refresh: [CAMPAIGNS],
+    onProblem: form.showProblem,
+    onDone({ number, reachedGoal }) {
+      haptic('success');
+      onClose();
+      if (reachedGoal) navigation.navigate('GoalReached', { campaignId: campaign.id, number });
+      else toast(t('campaigns.sign.done', { number }));
+    },
+  });
+  return (
+    <Sheet title={t('campaigns.sign.title')} subtitle={campaign.title} onClose={onClose}>
+      <Form form={form}>
+        <TextField name="displayName" label={t('campaigns.sign.name')} autoCapitalize="words" />
+        <CountryField name="country" />
+        <Card inset flush>
+          <ToggleField name="showsName" {...useNameSwitch(form.values.showsName)} />
+        </Card>
+        <Button
+          variant="accent"
+          icon="draw-pen"
+          label={t('campaigns.sign.confirm')}
+          write={sign}
+          onPress={form.submitForm}
+        />
+      </Form>
+    </Sheet>
+  );
+}

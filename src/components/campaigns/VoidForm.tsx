@@ -1,0 +1,100 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ACCOUNT_AGES } from '@domain/campaigns/signing';
+import type { SigningHour, Suspects } from '@domain/campaigns/voiding';
+import { HOUR, MINUTE } from '@domain/common/time';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { PromptCard } from '@/components/ui/PromptCard';
+import { Select } from '@/components/ui/Select';
+import { AFTER_DECISION } from '@/hooks/campaigns/useCampaignWork';
+import { useFormat } from '@/hooks/useFormat';
+import { useCall } from '@/hooks/useWrite';
+
+interface Props {
+  campaignId: string;
+  hours: SigningHour[];
+}
+
+/** Nothing can be voided until the same choice has been counted. */
+export function VoidForm({ campaignId, hours }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const worst = hours.reduce((a, b) => (b.fromNewAccounts > a.fromNewAccounts ? b : a)).startsAt;
+  const [chosen, setChosen] = useState<Suspects>({
+    campaignId,
+    from: worst,
+    until: worst + HOUR,
+    oldestAccount: 'day',
+  });
+  const [counted, setCounted] = useState<{
+    suspects: Suspects;
+    count: number;
+    requestId: string;
+  }>();
+  const dryRun = useCall('countSuspectSignatures', {
+    onDone: ({ count }, suspects) => setCounted({ suspects, count, requestId: randomUUID() }),
+  });
+  const voiding = useCall('voidSignatures', {
+    refresh: AFTER_DECISION,
+    timeout: 30 * MINUTE,
+    done: t('campaigns.audit.voided'),
+    onDone: () => setCounted(undefined),
+  });
+
+  const hourPicker = (end: 'from' | 'until', offset: number) => (
+    <Select
+      label={t(`campaigns.audit.${end}`)}
+      options={hours.map(({ startsAt }) => ({
+        value: String(startsAt + offset),
+        label: format.dayAndTime(startsAt + offset),
+      }))}
+      value={String(chosen[end])}
+      onChange={(instant) => setChosen({ ...chosen, [end]: Number(instant) })}
+    />
+  );
+
+  return (
+    <PromptCard
+      icon="account-cancel-outline"
+      tone="danger"
+      title={t('campaigns.audit.void')}
+      message={t('campaigns.audit.caution')}
+    >
+      {hourPicker('from', 0)}
+      {hourPicker('until', HOUR)}
+      <Select
+        label={t('campaigns.audit.age')}
+        options={ACCOUNT_AGES.map((value) => ({
+          value,
+          label: t(`campaigns.audit.ages.${value}`),
+        }))}
+        value={chosen.oldestAccount}
+        onChange={(oldestAccount) => setChosen({ ...chosen, oldestAccount })}
+      />
+      {counted?.suspects === chosen ? (
+        <>
+          <Callout
+            tone="accent"
+            message={t('campaigns.audit.matching', { count: counted.count })}
+          />
+          {counted.count > 0 && (
+            <Button
+              variant="danger"
+              label={t('campaigns.audit.confirm', { count: counted.count })}
+              write={voiding}
+              onPress={() => voiding.run({ ...chosen, requestId: counted.requestId })}
+            />
+          )}
+        </>
+      ) : (
+        <Button
+          label={t('campaigns.audit.count')}
+          write={dryRun}
+          onPress={() => dryRun.run(chosen)}
+        />
+      )}
+    </PromptCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { daysLeft, statusAt, type Campaign } from '@domain/campaigns/campaign';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+
+/** A campaign's status right now, and its deadline in few words and in more. */
+export function useDeadline(campaign: Campaign) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const status = statusAt(campaign, now);
+  const { deadline, closesAt, endedAt } = campaign;
+  const worded = (short: string, long = short) => ({ status, short, long });
+
+  if (status === 'closed' || status === 'achieved') {
+    const endedEarly = endedAt !== null && endedAt < (closesAt ?? Infinity);
+    return worded(
+      t('campaigns.deadline.ended', { day: format.day(endedEarly ? endedAt : (deadline ?? now)) }),
+    );
+  }
+  if (deadline === null) return worded(t('campaigns.deadline.none'));
+  const until = t('campaigns.deadline.until', { day: format.day(deadline) });
+  if (status !== 'active') return worded(until);
+  const count = daysLeft(deadline, now);
+  const left =
+    count === 0 ? t('campaigns.deadline.lastDay') : t('campaigns.deadline.left', { count });
+  return worded(left, `${until} · ${left}`);
+}

@@ -1,0 +1,84 @@
+import { campaignPath, type Campaign } from '@domain/campaigns/campaign';
+import type { Ownership } from '@domain/campaigns/review';
+import type { Signature } from '@domain/campaigns/signing';
+import type { WithId } from '@domain/common/stored';
+import { usePagedRead, useRead } from '@/hooks/useRead';
+import { readDoc, readDocIfAllowed, readList, readPage } from '@/services/database';
+import { callFunction } from '@/services/functions';
+import { useSession } from '@/state/session';
+import { CAMPAIGNS } from './useCampaigns';
+
+// Firestore matches at most this many values in one query.
+const MOST_IN_A_QUERY = 30;
+
+const useUid = () => useSession((session) => session.uid);
+
+export function useMyCampaigns(pageSize = 10) {
+  const uid = useUid();
+  return usePagedRead<WithId<Campaign>>({
+    key: [...CAMPAIGNS, 'mine', pageSize],
+    // On disk, this would give an alias away to whoever holds the phone.
+    keep: 'secret',
+    freshFor: 0,
+    async load(after) {
+      const { items, next } = await readPage<Ownership>(
+        'campaignOwners',
+        { where: [['ownerId', '==', uid]], orderBy: [['createdAt', 'desc']], limit: pageSize },
+        after,
+      );
+      const owned = await Promise.all(items.map(({ id }) => readDoc<Campaign>(campaignPath(id))));
+      return { items: owned.filter((campaign) => campaign !== null), next };
+    },
+  });
+}
+
+/** Null when the campaign is someone else's. */
+export function useOwnership({ id, status }: Pick<WithId<Campaign>, 'id' | 'status'>) {
+  return useRead({
+    key: [...CAMPAIGNS, 'ownership', id, status],
+    keep: 'secret',
+    load: () => readDocIfAllowed<Ownership>(`campaignOwners/${id}`),
+  });
+}
+
+export function useSignaturesByDay(campaignId: string) {
+  return useRead({
+    key: [...CAMPAIGNS, 'byDay', campaignId],
+    keep: 'secret',
+    freshFor: 0,
+    load: () => callFunction('getSignaturesByDay', { campaignId }),
+  });
+}
+
+export function useMySignatures() {
+  const uid = useUid();
+  return usePagedRead<WithId<Signature>>({
+    key: [...CAMPAIGNS, 'signatures'],
+    keep: 'secret',
+    load: (after) =>
+      readPage(
+        'signatures',
+        { where: [['userId', '==', uid]], orderBy: [['signedAt', 'desc']], limit: 20 },
+        after,
+      ),
+  });
+}
+
+/** My signatures on these campaigns, or on the last 30 of a longer list. */
+export function useMySignaturesOn(campaignIds: string[]) {
+  const uid = useUid();
+  const ids = campaignIds.slice(-MOST_IN_A_QUERY);
+  return useRead({
+    key: [...CAMPAIGNS, 'signed', ids],
+    keep: 'secret',
+    enabled: ids.length > 0,
+    load: () =>
+      readList<Signature>('signatures', {
+        where: [
+          ['userId', '==', uid],
+          ['campaignId', 'in', ids],
+        ],
+        limit: MOST_IN_A_QUERY,
+      }),
+  }).data;
+}

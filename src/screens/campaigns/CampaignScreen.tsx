@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { isPublic } from '@domain/campaigns/campaign';
+import { CampaignMenu } from '@/components/campaigns/CampaignMenu';
+import { CampaignCover } from '@/components/campaigns/CampaignParts';
+import { CampaignCause, CampaignSummary } from '@/components/campaigns/CampaignSummary';
+import { NamesTab, UpdatesTab } from '@/components/campaigns/CampaignTabs';
+import { CountryShares } from '@/components/campaigns/CountryShares';
+import { OwnerPanel } from '@/components/campaigns/OwnerPanel';
+import { SigningBar } from '@/components/campaigns/SigningBar';
+import { CommentComposer } from '@/components/comments/CommentComposer';
+import { CommentsSection } from '@/components/comments/CommentsSection';
+import { Stack } from '@/components/ui/Layout';
+import { ReadView } from '@/components/ui/ReadView';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useCampaign } from '@/hooks/campaigns/useCampaigns';
+import type { ScreenProps } from '@/navigation/route';
+
+const TABS = ['cause', 'updates', 'names', 'comments'] as const;
+
+export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'Campaign'>) {
+  const { t } = useTranslation();
+  const read = useCampaign(params.campaignId);
+  const campaign = read.data;
+  if (!campaign) {
+    return (
+      <Screen title={t('campaigns.one')} read={read}>
+        <ReadView read={read} skeleton={<SkeletonCards count={1} withCover />} />
+      </Screen>
+    );
+  }
+
+  const isOpenToAll = isPublic(campaign);
+  const tab = TABS.find((name) => isOpenToAll && name === params.tab) ?? 'cause';
+  const target = { targetType: 'campaign', targetId: campaign.id } as const;
+  return (
+    <Screen
+      header="floating"
+      surface="card"
+      padded={false}
+      read={read}
+      actions={isOpenToAll && <CampaignMenu campaign={campaign} />}
+      footer={
+        isOpenToAll &&
+        (tab === 'comments' ? (
+          <CommentComposer target={target} />
+        ) : (
+          <SigningBar campaign={campaign} />
+        ))
+      }
+    >
+      <CampaignCover campaign={campaign} shape="hero" />
+      <Stack padded gap={16}>
+        <CampaignSummary campaign={campaign} />
+        <OwnerPanel campaign={campaign} />
+        {isOpenToAll && (
+          <UnderlineTabs
+            options={TABS.map((value) => ({ value, label: t(`campaigns.tabs.${value}`) }))}
+            value={tab}
+            onChange={(chosen) => navigation.setParams({ tab: chosen })}
+          />
+        )}
+        {tab === 'cause' && <CampaignCause campaign={campaign} />}
+        {tab === 'cause' && campaign.countries.some(({ code }) => code) && (
+          <CountryShares campaign={campaign} />
+        )}
+        {tab === 'updates' && <UpdatesTab campaign={campaign} />}
+        {tab === 'names' && <NamesTab campaign={campaign} />}
+        {tab === 'comments' && <CommentsSection target={target} />}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { BURST_SIZE } from '@domain/campaigns/tally';
+import type { SignatureAudit, SigningHour } from '@domain/campaigns/voiding';
+import { MINUTE } from '@domain/common/time';
+import { VoidForm } from '@/components/campaigns/VoidForm';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row, Stack } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/Progress';
+import { PromptCard } from '@/components/ui/PromptCard';
+import { ReadView } from '@/components/ui/ReadView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useCampaign } from '@/hooks/campaigns/useCampaigns';
+import { AFTER_DECISION, useSignatureAudit } from '@/hooks/campaigns/useCampaignWork';
+import { useFormat } from '@/hooks/useFormat';
+import { useCall } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/route';
+
+const HOURS_SHOWN = 5;
+
+export function SignatureAuditScreen({ route }: ScreenProps<'SignatureAudit'>) {
+  const { t } = useTranslation();
+  const { campaignId } = route.params;
+  const read = useSignatureAudit(campaignId);
+  return (
+    <Screen
+      header="brand"
+      title={t('campaigns.audit.title')}
+      subtitle={useCampaign(campaignId).data?.title}
+      read={read}
+    >
+      <ReadView read={read}>
+        {({ hours, voidings }) => (
+          <>
+            {voidings.map((voiding) => (
+              <PastVoiding key={voiding.id} {...voiding} />
+            ))}
+            {hours.length === 0 ? (
+              <EmptyState
+                icon="draw-pen"
+                title={t('campaigns.signatures', { count: 0 })}
+                message={t('campaigns.audit.nothing')}
+              />
+            ) : (
+              <>
+                <BusiestHours hours={hours} />
+                <VoidForm key={voidings.length} campaignId={campaignId} hours={hours} />
+              </>
+            )}
+          </>
+        )}
+      </ReadView>
+    </Screen>
+  );
+}
+
+function BusiestHours({ hours }: { hours: SigningHour[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const busiest = [...hours]
+    .sort((a, b) => b.fromNewAccounts - a.fromNewAccounts || b.total - a.total)
+    .slice(0, HOURS_SHOWN);
+  const most = Math.max(...busiest.map(({ total }) => total));
+  return (
+    <Card>
+      <Text variant="strong" role="heading">
+        {t('campaigns.audit.busiest')}
+      </Text>
+      {busiest.map(({ startsAt, total, fromNewAccounts }) => (
+        <Stack key={startsAt} gap={4}>
+          <Row wrap justify="space-between" gap={2}>
+            <Text variant="small">{format.dayAndTime(startsAt)}</Text>
+            <Text variant="caption" color="muted">
+              {t('campaigns.audit.hour', { total, fromNewAccounts })}
+            </Text>
+          </Row>
+          <ProgressBar
+            value={total / most}
+            height={6}
+            color={fromNewAccounts >= BURST_SIZE ? 'accent' : 'brand'}
+          />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+function PastVoiding({
+  id,
+  count,
+  isUndone,
+  from,
+  until,
+  oldestAccount,
+}: SignatureAudit['voidings'][number]) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const undo = useCall('undoVoiding', { refresh: AFTER_DECISION, timeout: 30 * MINUTE });
+  return (
+    <PromptCard
+      icon="history"
+      tone={isUndone ? 'neutral' : 'accent'}
+      title={isUndone ? t('campaigns.decisions.undoVoid') : t('campaigns.audit.past', { count })}
+      message={`${format.dayAndTime(from)} – ${format.dayAndTime(until)} · ${t(`campaigns.audit.ages.${oldestAccount}`)}`}
+      action={
+        isUndone
+          ? undefined
+          : {
+              icon: 'undo',
+              label: t('campaigns.audit.undo'),
+              write: undo,
+              onPress: () => undo.run({ voidingId: id }),
+            }
+      }
+    />
+  );
+}
