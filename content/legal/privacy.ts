@@ -83,8 +83,9 @@ export const privacy: Localized<LegalPage> = {
         heading: 'Si eliminas tu cuenta',
         paragraphs: [
           'Hazlo desde Perfil, en Privacidad y seguridad. Si ya no tienes la app, escríbenos desde el correo de tu cuenta.',
-          'Se borran tu correo, tu perfil, tus archivos, borradores, seguimientos, casos, solicitudes, conversaciones, avisos, códigos QR y páginas de negocio.',
-          'Tus firmas siguen contando, como «Anónimo» y sin enlace contigo. Tus publicaciones, comentarios y campañas se quedan sin autor; su texto no cambia, aunque hayas escrito tu nombre en él.',
+          'Se borran tu correo, tu perfil, tus fotos y archivos, borradores, campañas sin publicar, reacciones, seguimientos, casos, solicitudes, conversaciones, avisos, códigos QR y páginas de negocio.',
+          'Tus firmas siguen contando, como «Anónimo», con su país y su fecha y sin enlace contigo. Tus publicaciones, comentarios y campañas se quedan sin autor; su texto no cambia, aunque hayas escrito tu nombre en él.',
+          'Si compraste Pro, el registro de la compra se queda, separado de tu cuenta, para que puedas restaurarla en otra.',
         ],
       },
       {
@@ -176,8 +177,9 @@ export const privacy: Localized<LegalPage> = {
         heading: 'If you delete your account',
         paragraphs: [
           "Do it from Profile, under Privacy and security. If you no longer have the app, write to us from your account's address.",
-          'Your email, profile, files, drafts, follows, cases, requests, conversations, notices, QR codes and business pages are erased.',
-          'Your signatures still count, as “Anónimo” and with no link to you. Your posts, comments and campaigns stay with no author; their text does not change, even if you wrote your name in it.',
+          'Your email, profile, photos and files, drafts, unpublished campaigns, reactions, follows, cases, requests, conversations, notices, QR codes and business pages are erased.',
+          'Your signatures still count, as “Anónimo”, with their country and date and no link to you. Your posts, comments and campaigns stay with no author; their text does not change, even if you wrote your name in it.',
+          'If you bought Pro, the record of the purchase stays, detached from your account, so that you can restore it on another.',
         ],
       },
       {

@@ -13,6 +13,7 @@ import {
 import { Refusal } from '@domain/api/problem';
 import { callable } from '../platform/callable';
 import { collection, db } from '../platform/firebase';
+import { mailboxOf } from '../platform/mailbox';
 import { spend } from '../platform/rateLimit';
 import { keyedHash } from '../platform/settings';
 import { codeMail } from './codeMail';
@@ -30,19 +31,15 @@ interface StoredCode extends PendingCode {
 const codeFor = (email: string) =>
   collection<StoredCode>('signInCodes').doc(keyedHash('signIn', email));
 
-async function spendMailboxLimits(email: string): Promise<void> {
-  const { default: validator } = await import('validator');
-  const mailbox = validator.normalizeEmail(email.replace(/\+[^@]*/, '')) || email;
-  for (const limit of CODES_FOR_ONE_MAILBOX) await spend(`codes/${limit.per}`, mailbox, limit);
-}
-
 // Neither function looks for an account until the code is right, so no reply can reveal one.
 export const requestSignInCode = callable(
   'requestSignInCode',
   async ({ email, language, requestId }, { now }) => {
     if (!adapters.mail) throw new Refusal('mailUnavailable');
     if ((await codeFor(email).get()).data()?.sentFor === requestId) return;
-    await spendMailboxLimits(email);
+    for (const limit of CODES_FOR_ONE_MAILBOX) {
+      await spend(`codes/${limit.per}`, mailboxOf(email), limit);
+    }
 
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     await adapters.mail

@@ -51,9 +51,10 @@ export function CodeStep({ email, sentAt, sendCode, onChangeEmail }: Props) {
         <Text variant="display" serif role="heading">
           {t('account.code.title')}
         </Text>
-        <Text color="muted">
-          {t('account.code.sentTo')} <Text variant="strong">{email}</Text>
-        </Text>
+        <Stack gap={0}>
+          <Text color="muted">{t('account.code.sentTo')}</Text>
+          <Text variant="strong">{email}</Text>
+        </Stack>
       </Stack>
       <TextBox
         label={t('account.code.label')}

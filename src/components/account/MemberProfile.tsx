@@ -7,10 +7,10 @@ import { MyCampaignsSection } from '@/components/campaigns/MyCampaignsSection';
 import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup } from '@/components/ui/ListRow';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/account/useProfiles';
-import { useAccessRefusal } from '@/hooks/useAccess';
+import { useAccessRefusal, useCan } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 import { queryClient } from '@/services/cache';
 import { settings } from '@/services/settings';
@@ -23,6 +23,7 @@ export function MemberProfile({ uid, account }: { uid: string; account: Account 
   const format = useFormat();
   const navigation = useNavigation();
   const profile = useProfile(uid);
+  const isStaff = useCan('moderate');
   const isSuspended = useAccessRefusal('participate') === 'suspended';
   const { displayName, country, createdAt, suspendedUntil } = account;
   const when = isToday(createdAt) ? t('common.today') : format.pattern(createdAt, 'MMM yyyy');
@@ -63,6 +64,17 @@ export function MemberProfile({ uid, account }: { uid: string; account: Account 
             contact: settings.contactEmail,
           })}
         />
+      )}
+      {isStaff && (
+        <ListGroup>
+          <ListRow
+            icon="shield-check-outline"
+            tone="solid"
+            title={t('account.profile.moderation')}
+            detail={t('account.profile.moderationDetail')}
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        </ListGroup>
       )}
       <MyCampaignsSection />
       <MyPostsSection />

@@ -63,7 +63,7 @@ export const settings: typeof spanish = {
       },
       pro: {
         title: 'Orillas Pro',
-        detail: 'Before your plan ends',
+        detail: 'Your plan, codes and page',
       },
       moderation: {
         title: 'Moderation',

@@ -80,7 +80,7 @@ export const account = {
       business: 'Tu página de negocio y tus códigos QR, que dejan de funcionar',
       signatures: 'Tus firmas siguen contando, como «Anónimo» y sin enlace contigo',
       posts: 'Tus publicaciones y comentarios, sin autor. Si alguno te identifica, bórralo antes',
-      campaigns: 'Tus campañas, con organizador anónimo',
+      campaigns: 'Tus campañas publicadas, con organizador anónimo',
     },
     subscriptionTitle: 'La suscripción no se cancela sola',
     subscription:

@@ -61,7 +61,7 @@ export const settings = {
       },
       pro: {
         title: 'Orillas Pro',
-        detail: 'Antes de que venza tu plan',
+        detail: 'Tu plan, tus códigos y tu página',
       },
       moderation: {
         title: 'Moderación',

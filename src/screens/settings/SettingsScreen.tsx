@@ -10,11 +10,13 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCan } from '@/hooks/useAccess';
 import { requireAccess } from '@/navigation/gate';
 import type { ScreenProps } from '@/navigation/route';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
+  const isMember = useCan('manageOwn');
 
   async function openNotifications() {
     const reason = t('settings.notifications.reason');
@@ -35,6 +37,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title={t('settings.notifications.title')}
           onPress={openNotifications}
         />
+        {isMember && (
+          <ListRow
+            icon="account-cancel-outline"
+            title={t('settings.blocked')}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+        )}
         <ListRow
           icon="shield-lock-outline"
           tone="success"

@@ -4,7 +4,7 @@ import { adapters } from '@dev/server/adapters';
 import { LOOPBACK, ports } from '@dev/stack/place';
 import { DAY } from '@domain/common/time';
 import { inboxCalls } from '@domain/inbox/calls';
-import { announce, notify, subscribe, unsubscribe } from '@server/inbox/notices';
+import { announce, notify, retract, subscribe, unsubscribe } from '@server/inbox/notices';
 import { db } from '@server/platform/firebase';
 import { call, outcome, runJob } from '@test/support/functions';
 import { newMember } from '@test/support/people';
@@ -67,6 +67,8 @@ describe('the inbox', () => {
       }
     });
     expect((await itemsOf(member)).map(({ at }) => at)).toEqual([now + 1, now]);
+    await commit((batch) => retract(batch, 'campaign-a', `${now}`));
+    expect(await itemsOf(member)).toMatchObject([{ at: now + 1 }]);
     await commit((batch) => unsubscribe(batch, member.uid, 'campaign-a'));
     expect(await itemsOf(member)).toEqual([]);
   });
