@@ -1,0 +1,123 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { showScreen } from '@test/support/screens';
+import { readPublishedBy } from '@/services/posts';
+import { backEnd } from '@test/support/fakeBackEnd';
+
+const post = {
+  authorId: 'rosa',
+  title: 'El patio',
+  excerpt: 'Había una mata',
+  category: 'story',
+  coverId: null,
+  status: 'published',
+  readingMinutes: 2,
+  commentCount: 1,
+  publishedAt: 1,
+  updatedAt: 1,
+  removedFor: null,
+};
+const documents = {
+  'profiles/rosa': { displayName: 'Rosa M.', bio: 'Maestra en Cárdenas', avatarId: null },
+  'posts/patio': post,
+  'posts/mine': { ...post, authorId: 'me', title: 'A medias', status: 'draft', publishedAt: null },
+  'postBodies/patio': {
+    bodyHtml:
+      '<h2>Mangos</h2><ol start="3"><li><em>Verdes</em></li></ol><p><a href="https://example.org/">Fotos</a></p>',
+  },
+  'postBodies/mine': { bodyHtml: `<p>${'Todavía no sé cómo termina. '.repeat(3)}</p>` },
+  'comments/one': {
+    targetType: 'post',
+    targetId: 'patio',
+    userId: null,
+    body: 'Qué recuerdos',
+    status: 'visible',
+    createdAt: 1,
+  },
+  'reportGroups/comment_two': {
+    kind: 'comment',
+    targetId: 'two',
+    title: 'Das pena',
+    authorId: 'rosa',
+    count: 3,
+    reasons: { abuse: 3 },
+    notes: [],
+    isUrgent: true,
+    openedAt: 1,
+  },
+  'moderationLog/one': {
+    area: 'blog',
+    action: 'removed',
+    subject: 'Un anuncio',
+    breach: 'spam',
+    staffId: null,
+    at: 1,
+  },
+};
+
+it('lists published posts in the Community tab', async () => {
+  await showScreen('Community', { params: { segment: 'blog' }, documents });
+  expect(await screen.findByText('El patio')).toBeOnTheScreen();
+  expect(screen.queryByText('A medias')).toBeNull();
+});
+
+it('draws a post in native text, and sends a comment', async () => {
+  const addComment = (input) => ({ ...input, id: input.commentId, userId: 'me', createdAt: 2 });
+  await showScreen('Post', {
+    params: { postId: 'patio' },
+    as: 'member',
+    documents,
+    replies: { addComment },
+  });
+  expect(await screen.findByText('3.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Fotos'));
+  expect(openURL).toHaveBeenCalledWith('https://example.org/');
+
+  await screen.findByText('Qué recuerdos');
+  fireEvent.changeText(screen.getByLabelText('Tu comentario'), 'Gracias');
+  fireEvent.press(screen.getByLabelText('Enviar comentario'));
+  expect(await screen.findByText('Comentarios · 2')).toBeOnTheScreen();
+});
+
+it('opens a draft in the phone’s editor and publishes it', async () => {
+  const publishPost = jest.fn();
+  await showScreen('PostEditor', {
+    params: { postId: 'mine' },
+    as: 'member',
+    documents,
+    replies: { publishPost },
+  });
+  expect(await screen.findByLabelText('Negrita')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Continuar'));
+  fireEvent.press(await screen.findByText('Publicar'));
+  await waitFor(() =>
+    expect(publishPost).toHaveBeenCalledWith(
+      expect.objectContaining({ postId: 'mine', title: 'A medias' }),
+    ),
+  );
+});
+
+it.each([
+  ['Author', 'guest', { authorId: 'rosa' }, 'Maestra en Cárdenas'],
+  ['MyPosts', 'member', undefined, 'Borrador'],
+  ['BlockedUsers', 'member', undefined, 'No has bloqueado a nadie'],
+  ['Moderation', 'staff', { queue: 'comments' }, 'Restaurar'],
+  ['Moderation', 'member', undefined, 'Sin acceso'],
+  ['ModerationHistory', 'staff', undefined, 'Publicación retirada'],
+])('mounts %s for a %s', async (name, as, params, text) => {
+  await showScreen(name, { params, as, documents });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('merges the posts of more authors than one query takes, newest first', async () => {
+  const authorIds = Array.from({ length: 70 }, (_, index) => `a${index}`);
+  backEnd.documents = Object.fromEntries(
+    authorIds.map((authorId, publishedAt) => [
+      `posts/${authorId}`,
+      { ...post, authorId, publishedAt },
+    ]),
+  );
+  const { items, next } = await readPublishedBy(authorIds, null);
+  expect(items.map(({ id }) => id)).toEqual(authorIds.slice(-15).reverse());
+  expect(next).toEqual([55, 'a55']);
+});
