@@ -1,7 +1,13 @@
-import { problemOf } from '@domain/api/problem';
 import type { Post, PostBody } from '@domain/blog/post';
 import type { WithId } from '@domain/common/stored';
-import { readDoc, readPage, type Cursor, type Filter, type Page } from './database';
+import {
+  readDoc,
+  readDocIfAllowed,
+  readPage,
+  type Cursor,
+  type Filter,
+  type Page,
+} from './database';
 
 const PAGE = 15;
 /** Firestore's ceiling for one `in` filter. */
@@ -42,13 +48,8 @@ export async function readPublishedBy(
 
 /** Null for a post that is not public, so that a take-down also clears the reader's cache. */
 export async function readPublishedPost(postId: string): Promise<WithId<Post> | null> {
-  try {
-    const post = await readDoc<Post>(`posts/${postId}`);
-    return post?.status === 'published' ? post : null;
-  } catch (error) {
-    if (problemOf(error).reason === 'notAllowed') return null;
-    throw error;
-  }
+  const post = await readDocIfAllowed<Post>(`posts/${postId}`);
+  return post?.status === 'published' ? post : null;
 }
 
 export async function readPostBody(postId: string): Promise<string | null> {

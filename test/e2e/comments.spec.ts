@@ -14,7 +14,7 @@ const card = (page, testId, text) =>
 
 test('a guest who comments goes to sign-in and keeps the text', async ({ page }) => {
   await open(page, '/posts/muestra-azotea');
-  await shown(page, 'Un beso a Ofelia').scrollIntoViewIfNeeded();
+  await shown(page, 'Dayana L.').scrollIntoViewIfNeeded();
   await look(page, 'comments-list');
   await type(page, 'Tu comentario', 'Qué lindo');
   await tap(page, 'Enviar comentario');

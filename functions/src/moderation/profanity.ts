@@ -1,14 +1,6 @@
 import { RUDE_ENGLISH, RUDE_SPANISH, RUDE_WHEN_DOUBLED } from '@content/moderation/rudeWords';
 import { cleanLine } from '@domain/common/text';
-import {
-  assignIncrementingIds,
-  collapseDuplicatesTransformer,
-  parseRawPattern,
-  RegExpMatcher,
-  remapCharactersTransformer,
-  resolveConfusablesTransformer,
-  toAsciiLowerCaseTransformer,
-} from 'obscenity';
+import type { RegExpMatcher } from 'obscenity';
 import { disguisesIn } from './disguises';
 
 // The matcher's words are ASCII. Standing in for ñ keeps "coño" apart from "cono".
@@ -17,32 +9,39 @@ const ENYE = '_';
 const LOOK_ALIKE = { a: '@4', e: '3', i: '1', o: '0', s: '$5', t: '7' };
 const SOUND_ALIKE = { c: 'kq', s: 'z', i: 'y' };
 
-function matcherOf(terms: string[], sounds: Record<string, string>, longestRun: number) {
+async function matcherOf(terms: string[], sounds: Record<string, string>, longestRun: number) {
+  const obscenity = await import('obscenity');
   const patterns = terms.map((term) =>
     term
       .replaceAll('ñ', ENYE)
       .replace(/([a-z])\1/g, (_, letter: string) => letter.repeat(longestRun)),
   );
-  return new RegExpMatcher({
-    blacklistedTerms: assignIncrementingIds(patterns.map(parseRawPattern)),
+  return new obscenity.RegExpMatcher({
+    blacklistedTerms: obscenity.assignIncrementingIds(patterns.map(obscenity.parseRawPattern)),
     blacklistMatcherTransformers: [
-      remapCharactersTransformer({ ' ': `${ENYE}|`, [ENYE]: 'ñÑ' }),
-      resolveConfusablesTransformer(),
-      toAsciiLowerCaseTransformer(),
-      remapCharactersTransformer(LOOK_ALIKE),
-      remapCharactersTransformer(sounds),
-      collapseDuplicatesTransformer({ defaultThreshold: longestRun, customThresholds: new Map() }),
+      obscenity.remapCharactersTransformer({ ' ': `${ENYE}|`, [ENYE]: 'ñÑ' }),
+      obscenity.resolveConfusablesTransformer(),
+      obscenity.toAsciiLowerCaseTransformer(),
+      obscenity.remapCharactersTransformer(LOOK_ALIKE),
+      obscenity.remapCharactersTransformer(sounds),
+      obscenity.collapseDuplicatesTransformer({
+        defaultThreshold: longestRun,
+        customThresholds: new Map(),
+      }),
     ],
   });
 }
 
-const matchers = [
-  matcherOf(RUDE_SPANISH, SOUND_ALIKE, 1),
-  matcherOf(RUDE_ENGLISH, {}, 1),
-  matcherOf(RUDE_WHEN_DOUBLED, {}, 2),
-];
+let loading: Promise<RegExpMatcher[]> | undefined;
 
-function firstRudeWord(text: string): string | undefined {
+const loadMatchers = () =>
+  (loading ??= Promise.all([
+    matcherOf(RUDE_SPANISH, SOUND_ALIKE, 1),
+    matcherOf(RUDE_ENGLISH, {}, 1),
+    matcherOf(RUDE_WHEN_DOUBLED, {}, 2),
+  ]));
+
+function firstRudeWord(text: string, matchers: RegExpMatcher[]): string | undefined {
   const [match] = matchers.flatMap((matcher) => matcher.getAllMatches(text, true));
   if (!match) return undefined;
   const start = text.lastIndexOf(' ', match.startIndex) + 1;
@@ -51,14 +50,16 @@ function firstRudeWord(text: string): string | undefined {
 }
 
 /** The first obscenity or slur in a text, as it was typed, or null. */
-export function findProfanity(typed: string): string | null {
+export async function findProfanity(typed: string): Promise<string | null> {
+  const matchers = await loadMatchers();
   const text = cleanLine(typed.normalize('NFKC'))
     // An address is full of letters and digits that nobody chose.
     .replace(/(https?:\/\/[^\s/]+)\S*/gi, '$1')
     .replace(/[^ñÑ]+/g, (letters) => letters.normalize('NFD').replace(/[\p{M}\p{Cf}]/gu, ''));
-  const plain = firstRudeWord(text);
+  const plain = firstRudeWord(text, matchers);
   if (plain) return plain;
   return (
-    disguisesIn(text).find(({ readings }) => firstRudeWord(readings.join(', ')))?.typed ?? null
+    disguisesIn(text).find(({ readings }) => firstRudeWord(readings.join(', '), matchers))?.typed ??
+    null
   );
 }

@@ -10,6 +10,7 @@ import {
   type ReportSubject,
   type ReportTarget,
 } from '@domain/moderation/reports';
+import { campaignToJudge } from '../campaigns/store';
 import { comments, recount } from '../comments/store';
 import type { Member } from '../platform/caller';
 import { dataOrRefuse, db } from '../platform/firebase';
@@ -39,7 +40,8 @@ async function subjectOf(
     case 'post':
       return { title: thing.get('title'), authorId: thing.get('authorId') };
     case 'campaign':
-      return { title: thing.get('title'), authorId: thing.get('ownerId') ?? null };
+      // Its organiser may be using an alias, so the queue does not name them.
+      return { title: thing.get('title'), authorId: null };
     case 'activist':
       return { title: thing.get('name'), authorId: null };
   }
@@ -98,6 +100,7 @@ export async function reportsToJudge(
 export function dismiss(target: ReportTarget, staff: Member): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const { kind, targetId, title } = await reportsToJudge(transaction, target, staff);
+    if (kind === 'campaign') await campaignToJudge(targetId, staff.uid, transaction);
     settleReports(transaction, target);
     // The log is kept for good, and an activist may later ask to leave no trace.
     const subject = kind === 'activist' ? '' : title;

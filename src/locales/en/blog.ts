@@ -60,7 +60,7 @@ export const blog: typeof spanish = {
     title: 'Title',
     titleHint: 'What is it about?',
     body: 'Text',
-    bodyHint: 'Write your text here, or paste it from Word or WhatsApp.',
+    bodyHint: 'Write here, or paste from Word or WhatsApp: we tidy it when you continue.',
     autosaved: 'Saved on this phone',
     formats: {
       bold: 'Bold',

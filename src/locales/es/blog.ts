@@ -60,7 +60,7 @@ export const blog = {
     title: 'Título',
     titleHint: '¿De qué trata?',
     body: 'Texto',
-    bodyHint: 'Escribe aquí tu texto, o pégalo desde Word o WhatsApp.',
+    bodyHint: 'Escribe aquí, o pega desde Word o WhatsApp: al continuar lo dejamos limpio.',
     autosaved: 'Guardado en el teléfono',
     formats: {
       bold: 'Negrita',

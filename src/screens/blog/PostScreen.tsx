@@ -25,7 +25,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const post = read.data;
   if (!post) {
     return (
-      <Screen title={t('blog.post')} read={read}>
+      <Screen title={t('common.community.blog')} read={read}>
         <ReadView read={read} skeleton={<SkeletonCards count={1} withCover />} />
       </Screen>
     );
@@ -34,14 +34,19 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   return (
     <Screen
       key={post.id}
-      header="floating"
+      title={t('common.community.blog')}
       surface="card"
       padded={false}
       read={read}
       actions={<PostActions post={post} />}
       footer={<CommentComposer target={target} onChange={refreshPosts} />}
     >
-      <PostCover post={post} size="large" underDataSaver="offer" style={{ aspectRatio: 2 }} />
+      <PostCover
+        post={post}
+        size="large"
+        underDataSaver="offer"
+        style={{ aspectRatio: post.coverId ? 16 / 9 : 5 / 2 }}
+      />
       <Stack padded gap={16}>
         <Stack gap={10}>
           <Row wrap>

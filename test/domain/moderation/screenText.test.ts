@@ -36,24 +36,24 @@ describe('profanity', () => {
     ['рutа', 'рutа'],
     ['ｐｕｔａ', 'puta'],
     ['pùtä', 'puta'],
-  ])('finds it in %j', (text, word) => {
-    expect(findProfanity(text)).toBe(word);
+  ])('finds it in %j', async (text, word) => {
+    expect(await findProfanity(text)).toBe(word);
   });
 
-  it('finds a word whatever its case, stretching and neighbours', () => {
+  it('finds a word whatever its case, stretching and neighbours', async () => {
     const typedLetter = fc.record({ times: fc.integer({ min: 1, max: 4 }), isUpper: fc.boolean() });
-    fc.assert(
-      fc.property(
+    await fc.assert(
+      fc.asyncProperty(
         fc.constantFrom('pinga', 'singao', 'comemierda', 'coño', 'maricón'),
         fc.array(typedLetter, { minLength: 10, maxLength: 10 }),
         fc.constantFrom('', '!', '!!!', '...', ',', '😡', ')'),
-        (word, typing, ending) => {
+        async (word, typing, ending) => {
           const letters = [...word].map((letter, index) =>
             (typing[index]?.isUpper ? letter.toUpperCase() : letter).repeat(
               typing[index]?.times ?? 1,
             ),
           );
-          expect(findProfanity(`Oye, ${letters.join('')}${ending} ya`)).not.toBeNull();
+          expect(await findProfanity(`Oye, ${letters.join('')}${ending} ya`)).not.toBeNull();
         },
       ),
       { seed: 5 },

@@ -139,13 +139,16 @@ describe('reports', () => {
   });
 
   it('never hide a campaign, and staff dismiss them', async () => {
-    const { targetId } = await newTarget('campaign', { status: 'active', ownerId: null });
+    const { targetId } = await newTarget('campaign', { status: 'active' });
     const [reporters, staff] = [await members(3), await newStaff()];
     for (const reporter of reporters) await report('campaign', targetId, reporter);
     expect((await stored(`campaigns/${targetId}`)).status).toBe('active');
 
+    const organiser = await newStaff();
+    await db.doc(`campaignOwners/${targetId}`).set({ ownerId: organiser.uid });
     const dismissAs = (person) =>
       outcome(call('dismissReports', { kind: 'campaign', targetId }, person));
+    expect(await dismissAs(organiser)).toBe('ownCampaign');
     expect([await dismissAs(reporters[0]), await dismissAs(staff), await dismissAs(staff)]).toEqual(
       ['notAllowed', 'accepted', 'reportsSettled'],
     );

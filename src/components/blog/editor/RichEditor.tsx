@@ -31,7 +31,8 @@ const BRIDGES = [
   HardBreakBridge,
   HeadingBridge,
   HistoryBridge,
-  ItalicBridge,
+  // tiptap would read WhatsApp's pasted *bold* as italics.
+  ItalicBridge.extendExtension({ addPasteRules: null }),
   LinkBridge,
   ListItemBridge,
   OrderedListBridge,

@@ -18,6 +18,8 @@ export function RichEditor({ initialHtml, label, onChange }: RichEditorProps) {
   const editor = useEditor({
     extensions,
     content: initialHtml,
+    // tiptap would read WhatsApp's pasted *bold* as italics.
+    enablePasteRules: ['link'],
     editorProps: { attributes: { role: 'textbox', 'aria-label': label, 'aria-multiline': 'true' } },
     onUpdate: (update) => onChange(update.editor.getHTML()),
   });

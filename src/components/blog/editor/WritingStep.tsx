@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { POST_TITLE_MAX } from '@domain/blog/post';
 import { TextField, useFormValue } from '@/components/forms/fields';
-import { Callout } from '@/components/ui/Callout';
+import { Field } from '@/components/ui/Field';
 import { Divider, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/layout';
@@ -18,7 +18,7 @@ export function WritingStep() {
   const [initialHtml] = useState(body.value);
   return (
     <>
-      <Stack gap={8} style={styles.top}>
+      <Stack gap={4} style={styles.top}>
         <TextField
           name="title"
           label={t('blog.editor.title')}
@@ -26,14 +26,7 @@ export function WritingStep() {
           max={POST_TITLE_MAX}
           style={styles.title}
         />
-        {body.error ? (
-          <Callout
-            tone="danger"
-            icon="alert-circle-outline"
-            title={t('blog.editor.body')}
-            message={body.error}
-          />
-        ) : null}
+        <Field label={t('blog.editor.body')} error={body.error} />
       </Stack>
       <Divider />
       <View style={styles.page}>
