@@ -1,13 +1,26 @@
+import { functionsUrlAt } from '@dev/ports';
+import { LOOPBACK, ports } from '@dev/stack/place';
 import { db } from '@server/platform/firebase';
 import { question } from '@test/functions/assistants/footprint';
-import { call } from '@test/support/functions';
 import { expect, look, open, shown, tap, test, type } from '@test/support/journey';
-import { newMember, newStaff } from '@test/support/people';
+import { newMember, newStaff, tokensOf } from '@test/support/people';
 import { signIn } from '@test/support/signIn';
 
 async function ask(page, text) {
   await type(page, 'Tu pregunta', text);
   await tap(page, 'Enviar');
+}
+
+async function sendFromAnotherPhone(member, count) {
+  const { idToken } = await tokensOf(member);
+  for (let sent = 0; sent < count; sent += 1) {
+    const response = await fetch(`${functionsUrlAt(LOOPBACK, ports)}/assistantReply`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${idToken}` },
+      body: JSON.stringify({ data: question() }),
+    });
+    expect(await response.json()).toHaveProperty('result');
+  }
 }
 
 /** Lets the first chunk of the next real answer through. `endLine` then resumes or cuts it. */
@@ -38,11 +51,11 @@ test('acceptance 9: a member who has sent 30 messages today gets the quota messa
   page,
 }) => {
   const member = await newMember();
-  await Promise.all(Array.from({ length: 29 }, () => call('assistantReply', question(), member)));
+  await sendFromAnotherPhone(member, 29);
   await open(page, '/assistants/customs', member);
   await expect(shown(page, 'Te queda 1 mensaje hoy')).toBeVisible();
-  // The thirtieth goes from another phone, so only the server knows that none is left.
-  await call('assistantReply', question(), member);
+  // After the thirtieth, only the server knows that none is left.
+  await sendFromAnotherPhone(member, 1);
 
   await ask(page, 'cuantos celulares puedo llevar');
   await expect(shown(page, 'Ya usaste tus 30 mensajes de hoy')).toBeVisible();
@@ -90,7 +103,11 @@ test('a guest asks, follows up, is referred, runs out, signs in and goes on', as
   await expect(shown(page, 'si pasa de 5,000 USD')).toBeVisible();
   await expect(shown(page, 'Te quedan 29 mensajes hoy')).toBeVisible();
 
-  await page.goto('/assistants');
+  await tap(page, 'Volver');
+  await tap(page, 'Volver');
+  await expect(shown(page, 'Aduana · ')).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('orillas:cache'));
+  await page.reload();
   await expect(shown(page, 'cuantos fulas puedo llevar pa cuba')).toBeVisible();
   await expect(shown(page, '¿Cuánto tiempo tengo para pedir asilo?')).toBeVisible();
   await look(page, 'assistants-threads');

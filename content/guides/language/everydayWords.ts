@@ -5,7 +5,7 @@ export const EVERYDAY_WORDS = [
   'plazo, hasta cuándo, hasta qué fecha, hasta qué día, cuánto tiempo, qué tiempo, fecha límite, fecha tope, último día, cuántos días, cuántos minutos, cuántas horas, deadline, how long, until when, how many days, how soon',
   'demora, demoran, demorando, demorar, tarda, tardan, tardando, tardar, atraso, retraso, how long does, how long will, how long are, how long is, processing time, backlog, delay, delayed',
   'cuándo, when',
-  'solicitar, solicitud, solicito, pedir, pido, pedí, pedirla, pedirlo, aplicar, aplico, apliqué, aplicación, presentar, presento, presenté, tramitar, someter, meter, metí, acogerme, apply, applied, applying, application, filed, filing, request, submit',
+  'solicitar, pide, pidió, piden, solicitud, solicito, pedir, pido, pedí, pedirla, pedirlo, aplicar, aplico, apliqué, aplicación, presentar, presento, presenté, tramitar, someter, meter, metí, acogerme, apply, applied, applying, application, filed, filing, request, submit',
   'requisitos, requisito, califico, califica, calificar, calificaría, califican, elegible, condiciones, qué necesito, qué se necesita, qué hace falta, qué me hace falta, qué piden, requirements, qualify, qualifies, eligible, eligibility, what do i need',
   'consultar, consulto, chequear, chequeo, checar, verificar, rastrear, seguimiento, reviso, veo, ver, miro, averiguar, averiguo, check, track, look up, find out, see',
   'estatus, status, cómo va, cómo anda, en qué va, en qué está, en qué quedó, por dónde va, estado de mi, estado del, estado actual',
@@ -79,6 +79,7 @@ export const EVERYDAY_WORDS = [
 
   // Words whose stem is another meaning's
   'congreso, congress',
+  'nacional, nacionales, national',
   'costa, coast',
   'elige, eligen, elegimos, elegir, elegido, elect, elected',
   'importante, importantes, importa, important',

@@ -8,8 +8,8 @@ export const GAPS = [
   'visa/asilo/residencia/ciudadanía schengen, visa/asilo españa',
   'renovar/costo/prórroga/solicitar/sacar/demora/vencido pasaporte, renovar residencia, costo renovar residencia, renovar permiso de trabajo, costo renovar permiso de trabajo, perdí residencia',
   'demora asilo/ciudadanía/examen, demora permiso de trabajo, cuánto tiempo demora asilo/ciudadanía, entrevista asilo, miedo creíble, ganar asilo',
-  'divorcio, licencia, examen conducir, costo examen conducir, social security, seguro social, food stamps, sellos, medicaid, medicare, repatriación, ceremonia ciudadanía, doble ciudadanía, autodeportación, salida voluntaria',
+  'divorcio, aprender inglés, licencia, examen conducir, costo examen conducir, social security, seguro social, food stamps, sellos, medicaid, medicare, repatriación, ceremonia ciudadanía, doble ciudadanía, autodeportación, salida voluntaria',
   'llevar/aduana/enviar/sacar perro/gato/mascota/dog/cat/pet/dron/drone/carro/auto/car/moto/motorina/bicicleta/arma/starlink/router/paneles/batería/ecoflow/tabaco/ron/cigarros/cigars/rum/playstation',
   'enviar dinero, remesas, recarga, costo pasaje/vuelo, tasa',
-  'presidente/capital/himno/bandera/independencia/constitución cuba/españa/francia/schengen, taxi, hotel, costo taxi/hotel, calorías, dieta, restaurante',
+  'presidente/capital/himno/bandera/independencia/constitución cuba/españa/francia/schengen, taxi, hotel, aceite carro, mejor televisor/celular/laptop, costo taxi/hotel, calorías, dieta, restaurante',
 ].join(', ');

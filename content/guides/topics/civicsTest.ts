@@ -11,7 +11,7 @@ export const civicsTest: Topic = {
       sources: ['civics2025', 'civics2008'],
       tools: ['simulator'],
       askedAs:
-        'examen ciudadanía, preguntas examen, preguntas ciudadanía, versión examen, examen toca, 100 128, aprobar examen, preguntas aprobar examen, correctas examen, examen viejo nuevo, solicité examen toca, 2008 2025 examen, preguntas right/correctas/contestar/responder ciudadanía, contestar/responder/correctas aprobar ciudadanía, solicité 2025/2026 preguntas/examen/100/128, solicité ciudadanía 2025/2026 preguntas/examen/100/128/estudiar, examen 2008, examen viejo, 100 preguntas',
+        'examen ciudadanía, preguntas examen, preguntas ciudadanía, versión examen, examen toca, 100 128, aprobar examen, preguntas aprobar examen, correctas examen, examen viejo nuevo, solicité examen toca, 2008 2025 examen, preguntas right/correctas/contestar/responder ciudadanía, contestar/responder/correctas aprobar ciudadanía, solicité 2025/2026 preguntas/examen/100/128, solicité ciudadanía 2025/2026 preguntas/examen/100/128/estudiar, examen 2008, examen viejo, 100 preguntas, aprenderse preguntas ciudadanía',
       es: {
         question: '¿Qué examen me toca y cuántas preguntas son?',
         answer:

@@ -58,7 +58,7 @@ export const dignity: Topic = {
       id: 'dignity-fraud',
       sources: ['dignityBill', 'freeLegalHelp'],
       askedAs:
-        'inscribirme dignidad, solicitar dignidad, formulario dignidad, fraude dignidad, cobran inscribirme dignidad, notario dignidad, notario cobra dignidad, abogado cobra dignidad, lista dignidad, reservar cupo dignidad, dinero inscribirme dignidad, cobran lista dignidad, pagar adelantado dignidad, dignidad agencia/cupo, dignidad cupo/solicitud/formulario pagar/dinero, dignidad llenar solicitud, cobrando documentos dignidad, documentos dignidad, dignidad adelantar/depósito/zelle, pagué inscribirme dignidad',
+        'inscribirme dignidad, solicitar dignidad, formulario dignidad, fraude dignidad, cobran inscribirme dignidad, notario dignidad, notario cobra dignidad, abogado cobra dignidad, lista dignidad, reservar cupo dignidad, dinero inscribirme dignidad, cobran lista dignidad, pagar adelantado dignidad, dignidad agencia/cupo, dignidad cupo/solicitud/formulario pagar/dinero, dignidad llenar solicitud, cobrando documentos dignidad, documentos dignidad, dignidad adelantar/depósito/zelle, pagué inscribirme dignidad, notario adelantar/pide dignidad',
       es: {
         question: 'Me cobran por inscribirme en la Ley Dignidad, ¿es real?',
         answer:
@@ -84,7 +84,7 @@ export const dignity: Topic = {
       id: 'dignity-overview',
       sources: ['dignityBill', 'dignitySponsor'],
       askedAs:
-        'dignidad, dignidad propone, dignidad consiste, dignidad trata, resumen dignidad, salazar, escobar, autor dignidad, número dignidad, dignidad proyecto',
+        'dignidad, dignidad propone, dignidad consiste, dignidad trata, resumen dignidad, salazar, escobar, autor dignidad, número dignidad, dignidad proyecto, congresistas dignidad',
       es: {
         question: '¿Qué es la Ley Dignidad?',
         answer:

@@ -180,7 +180,7 @@ export const entry: Topic = {
       subject: 'advance parole',
       sources: ['i131', 'freeLegalHelp'],
       askedAs:
-        'advance parole, viajar advance parole, viajar residencia pendiente, viajar caso pendiente, viajar asilo pendiente, advance parole residencia pendiente, salir país pendiente, presencia ilegal, delcarmen lara, viajar i220a, salir i220a',
+        'advance parole, viajar advance parole, viajar residencia pendiente, viajar caso pendiente, viajar asilo pendiente, advance parole residencia pendiente, salir país pendiente, presencia ilegal, delcarmen lara, viajar i220a, salir i220a, salir/viajar espero residencia, salir residencia pendiente',
       es: {
         question: '¿Es seguro viajar con advance parole?',
         answer:

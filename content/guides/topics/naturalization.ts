@@ -59,7 +59,7 @@ export const naturalization: Topic = {
       id: 'n400-when',
       sources: ['n400'],
       askedAs:
-        'cuándo solicitar ciudadanía, cuándo ciudadanía, años residencia ciudadanía, cuánto tiempo residencia ciudadanía, años residencia solicitar ciudadanía, esperar ciudadanía, 90 días ciudadanía, solicitar antes ciudadanía, solicitar antes 5 años ciudadanía, fecha tarjeta ciudadanía, cuentan 5 años ciudadanía, años meses residente solicitar ciudadanía, fecha residencia ciudadanía, rollback ciudadanía',
+        'cuándo solicitar ciudadanía, cuándo ciudadanía, años residencia ciudadanía, cuánto tiempo residencia ciudadanía, años residencia solicitar ciudadanía, esperar ciudadanía, 90 días ciudadanía, solicitar antes ciudadanía, solicitar antes 5 años ciudadanía, fecha tarjeta ciudadanía, cuentan 5 años ciudadanía, años meses residente solicitar ciudadanía, fecha residencia ciudadanía, rollback ciudadanía, años ciudadanía',
       es: {
         question: '¿Cuándo puedo pedir la ciudadanía?',
         answer:

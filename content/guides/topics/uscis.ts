@@ -88,7 +88,7 @@ export const uscis: Topic = {
       sources: ['uscisHold'],
       tools: ['cases'],
       askedAs:
-        'pausa, pausa uscis, pausa casos, pausa residencia, pausa ciudadanía, pausa asilo, pausa trámites, pausa solicitudes, dorcas, congelamiento, pausa juez/terminó/vigente casos',
+        'pausa, pausa uscis, pausa casos, pausa residencia, pausa ciudadanía, pausa asilo, pausa trámites, pausa solicitudes, dorcas, congelamiento, pausa juez/terminó/vigente casos, volvió uscis casos/trámites',
       es: {
         question: '¿Siguen en pausa los casos de cubanos en USCIS?',
         answer:

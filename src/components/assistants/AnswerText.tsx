@@ -1,27 +1,52 @@
+import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { openLink } from '@/services/links';
+
+const TOLL_FREE_NUMBER = /(1-8\d\d-\d{3}-\d{4})/;
+
+/** A sentence whose phone numbers can be tapped. */
+function withCalls(sentence: string) {
+  return sentence.split(TOLL_FREE_NUMBER).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text
+        key={index}
+        role="link"
+        color="brand"
+        style={styles.number}
+        onPress={() => openLink(`tel:+${part}`)}
+      >
+        {part}
+      </Text>
+    ),
+  );
+}
 
 /** Paragraphs, with the numbered steps hanging from their numbers. */
 export function AnswerText({ text }: { text: string }) {
   return (
     <Stack gap={8}>
       {text.split('\n').map((line, index) => {
-        const [, number, step] = /^(\d+\.) (.*)/.exec(line) ?? [];
+        const [, number, step = ''] = /^(\d+\.) (.*)/.exec(line) ?? [];
         return number ? (
           <Row key={index} gap={6} align="baseline">
             <Text variant="strong" color="brand">
               {number}
             </Text>
             <Text grow selectable>
-              {step}
+              {withCalls(step)}
             </Text>
           </Row>
         ) : (
           <Text key={index} selectable>
-            {line}
+            {withCalls(line)}
           </Text>
         );
       })}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ number: { textDecorationLine: 'underline' } });

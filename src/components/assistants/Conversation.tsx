@@ -17,6 +17,8 @@ import { ReplyBubble } from './ReplyBubble';
 import { Suggestions } from './Suggestions';
 import { Welcome } from './Welcome';
 
+const GAP = 12;
+
 export function Conversation({ head, chat }: { head: ThreadHead; chat: Chat }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +34,7 @@ export function Conversation({ head, chat }: { head: ThreadHead; chat: Chat }) {
   const follow = () =>
     scroller.current?.scrollTo({ y: latestQuestionTop.current, animated: false });
   function markLatest({ nativeEvent }: LayoutChangeEvent) {
-    latestQuestionTop.current = nativeEvent.layout.y - GUTTER;
+    latestQuestionTop.current = nativeEvent.layout.y - GAP;
     follow();
   }
 
@@ -84,4 +86,4 @@ export function Conversation({ head, chat }: { head: ThreadHead; chat: Chat }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 12, padding: GUTTER } });
+const styles = StyleSheet.create({ content: { gap: GAP, padding: GUTTER } });

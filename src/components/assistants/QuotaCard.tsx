@@ -29,29 +29,40 @@ export function QuotaCard({
   const offer = account ? 'Upgrade' : 'SignIn';
   const reason = t(`assistants.quota.offers.${offer}`, { count: OFFERS[offer] });
   return (
-    <PromptCard
-      icon="timer-sand"
-      tone="accent"
-      title={t('assistants.problems.assistantQuotaSpent', { limit })}
-      message={t('assistants.quota.resets', {
-        day: format.day(resetsAt),
-        time: format.time(resetsAt),
-      })}
-      action={{
-        label: t('assistants.quota.readGuides'),
-        onPress: () => navigation.navigate('Guides', { assistant }),
-      }}
-    >
-      {!hasMost && (
-        <>
-          <Text variant="small">{reason}</Text>
-          <Button
-            variant="accent"
-            label={t(`assistants.quota.actions.${offer}`)}
-            onPress={() => navigation.navigate(offer, { reason })}
-          />
-        </>
+    <>
+      <PromptCard
+        icon="timer-sand"
+        tone="accent"
+        title={t('assistants.problems.assistantQuotaSpent', { limit })}
+        message={t('assistants.quota.resets', {
+          day: format.day(resetsAt),
+          time: format.time(resetsAt),
+        })}
+        action={{
+          label: t('assistants.quota.readGuides'),
+          onPress: () => navigation.navigate('Guides', { assistant }),
+        }}
+      >
+        {!hasMost && (
+          <>
+            <Text variant="small">{reason}</Text>
+            <Button
+              variant="accent"
+              label={t(`assistants.quota.actions.${offer}`)}
+              onPress={() => navigation.navigate(offer, { reason })}
+            />
+          </>
+        )}
+      </PromptCard>
+      {assistant === 'migration' && (
+        <Button
+          variant="ghost"
+          compact
+          icon="lifebuoy"
+          label={t('assistants.quota.emergency')}
+          onPress={() => navigation.navigate('Guide', { guideId: 'legal-help' })}
+        />
       )}
-    </PromptCard>
+    </>
   );
 }

@@ -24,13 +24,14 @@ export function useAllowance() {
   const now = useNow();
   const { uid, account } = useSession();
   const key = ['assistants', 'allowance', uid, assistantQuota(account, now)];
-  const { data } = useRead({
+  const { data, refetch } = useRead({
     key,
     keep: 'passing',
     load: async () => callFunction('assistantAllowance', await asker()),
   });
   return {
     allowance: data && now >= data.resetsAt ? { ...data, left: data.limit } : data,
+    recount: refetch,
     async setAllowance(latest: Allowance) {
       // A slow read that began before the message would otherwise put the count back.
       await queryClient.cancelQueries({ queryKey: key });

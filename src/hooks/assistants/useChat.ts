@@ -21,7 +21,7 @@ export interface Attempt {
 export function useChat(head: ThreadHead, isNew: boolean) {
   const { language } = useFormat();
   const { read, add } = useThread(head, isNew);
-  const { allowance, setAllowance } = useAllowance();
+  const { allowance, setAllowance, recount } = useAllowance();
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const stopStream = useRef<() => void>(null);
   const messages = read.data?.messages ?? [];
@@ -36,7 +36,7 @@ export function useChat(head: ThreadHead, isNew: boolean) {
     );
     stopStream.current = stop;
     const output = await ending;
-    if (!output) return;
+    if (!output) return void recount();
     add({ id, question, reply: output.reply, at: output.at });
     setAttempt(null);
     if (draftFor(assistant) === question) keepDraft(assistant, '');

@@ -66,6 +66,7 @@ export function useThread(head: ThreadHead, isNew: boolean) {
       id,
     });
     if (!uid) return keepGuestThread(extended(onPhone));
+    void queryClient.invalidateQueries({ queryKey: THREADS, refetchType: 'none' });
     queryClient.setQueryData<Thread | null>([...threadKey(id), uid], (cached) =>
       extended(cached ?? read.data),
     );

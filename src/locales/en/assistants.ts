@@ -3,6 +3,7 @@ import type { assistants as spanish } from '../es/assistants';
 export const assistants: typeof spanish = {
   title: 'Assistants',
   prompt: 'What do you need to know?',
+  promise: 'Answers with their source and date.',
   ask: 'Ask in {{name}}',
   subjects: {
     migration: 'Green cards, asylum, courts, visas and Spain',
@@ -49,6 +50,7 @@ export const assistants: typeof spanish = {
       Upgrade: 'Orillas Pro gives you {{count}} messages a day.',
     },
     actions: { SignIn: 'Sign in', Upgrade: 'Go Pro' },
+    emergency: 'Urgent? Get free legal help',
     readGuides: 'Read the guides, no limit',
   },
   threads: {

@@ -4,6 +4,7 @@ import type { Wording } from '../wording';
 export const assistants = {
   title: 'Asistentes',
   prompt: '¿Qué necesitas saber?',
+  promise: 'Respuestas con su fuente y su fecha.',
   ask: 'Preguntar en {{name}}',
   subjects: {
     migration: 'Residencia, asilo, cortes, visas y Ley de Nietos',
@@ -51,6 +52,7 @@ export const assistants = {
       Upgrade: 'Con Orillas Pro tienes {{count}} mensajes al día.',
     },
     actions: { SignIn: 'Entrar', Upgrade: 'Hazte Pro' },
+    emergency: '¿Es urgente? Ayuda legal gratis',
     readGuides: 'Leer las guías sin límite',
   },
   threads: {

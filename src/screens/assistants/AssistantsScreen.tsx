@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { WRITTEN_GUIDES } from '@content/guides/written';
 import { ASSISTANTS } from '@domain/assistants/guide';
 import { ASSISTANT_LOOKS } from '@/components/assistants/looks';
 import { ThreadRow } from '@/components/assistants/ThreadRow';
+import { Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListRow';
 import { MoreButton, ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
@@ -26,6 +28,16 @@ export function AssistantsScreen({ navigation }: ScreenProps<'Assistants'>) {
       title={t('assistants.title')}
       subtitle={allowance && t('assistants.quota.left', { count: allowance.left })}
       read={isMember ? threads : undefined}
+      below={
+        <Stack gap={4} style={styles.promise}>
+          <Text variant="title" color="white" serif>
+            {t('assistants.prompt')}
+          </Text>
+          <Text variant="small" color="onGradientMuted">
+            {t('assistants.promise')}
+          </Text>
+        </Stack>
+      }
     >
       <TileGrid>
         {ASSISTANTS.map((assistant) => (
@@ -39,13 +51,13 @@ export function AssistantsScreen({ navigation }: ScreenProps<'Assistants'>) {
         ))}
         <Tile
           icon="book-open-outline"
-          tone="solid"
+          tone="accent"
           title={t('assistants.guides.title')}
           detail={t('assistants.guides.summary', { count: WRITTEN_GUIDES.length })}
           onPress={() => navigation.navigate('Guides')}
         />
       </TileGrid>
-      <Text variant="subheading" role="heading">
+      <Text variant="subheading" role="heading" style={styles.section}>
         {t('assistants.threads.title')}
       </Text>
       <ReadView
@@ -72,3 +84,5 @@ export function AssistantsScreen({ navigation }: ScreenProps<'Assistants'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ promise: { paddingBottom: 12 }, section: { marginTop: 8 } });

@@ -58,8 +58,6 @@ export function GuidesScreen({ navigation, route }: ScreenProps<'Guides'>) {
               <ListRow
                 key={guide.id}
                 title={guide[language].question}
-                icon={guide.isUrgent ? 'lifebuoy' : undefined}
-                tone="danger"
                 onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
               />
             ))}
