@@ -3,6 +3,7 @@ import { isScored } from '@domain/migration/civics';
 import { attemptsOf } from '@server/migration/attempts';
 import { expect, look, open, select, shown, tap, test, type } from '@test/support/journey';
 import { newMember } from '@test/support/people';
+import { signIn } from '@test/support/signIn';
 
 const savedScores = async ({ uid }) =>
   (await attemptsOf(uid).get()).docs.map((attempt) => attempt.data().score);
@@ -115,7 +116,9 @@ test('an attempt whose reply was lost is sent again after a restart, and kept on
   expect(await savedScores(member)).toEqual([12]);
 });
 
-test('a guest studies, and picks up a test after a restart', async ({ page }) => {
+test('a guest studies, resumes a test after a restart and signs in to keep it', async ({
+  page,
+}) => {
   await open(page, '/migration/citizenship');
   await tap(page, 'Estudiar las 100 preguntas');
   await expect(shown(page, 'La Constitución')).toBeVisible();
@@ -139,7 +142,11 @@ test('a guest studies, and picks up a test after a restart', async ({ page }) =>
   await expect(shown(page, '0 correctas')).toBeVisible();
   await answerAll(page, { from: 2, rightUntil: 10, total: 10 });
   await expect(shown(page, 'Acertaste 9 de 10')).toBeVisible();
-  await expect(shown(page, 'Entra para guardar tus intentos')).toBeVisible();
+
+  const member = await newMember();
+  await tap(page, 'Entrar');
+  await signIn(page, member.email);
+  await expect.poll(() => savedScores(member)).toEqual([9]);
 });
 
 test('courts are found offline, and say what is unconfirmed', async ({ page, context }) => {

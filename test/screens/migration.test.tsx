@@ -20,7 +20,7 @@ test.each([
   ['Migration', undefined, 'Directorio de cortes'],
   ['Courts', undefined, 'Phoenix'],
   ['Court', { courtId: 'louisville' }, /no da su dirección/],
-  ['CivicsStudy', { version: '2025', search: 'pluribus' }, 'Out of many, one'],
+  ['CivicsStudy', { version: '2025' }, 'A republic'],
   ['CivicsQuiz', undefined, 'No hay un simulacro en marcha'],
   ['MemoryLaw', undefined, 'Ya no se admiten solicitudes nuevas'],
   ['Recipes', undefined, 'Ropa vieja'],

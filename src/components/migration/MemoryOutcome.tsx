@@ -9,6 +9,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { TitledCard } from '@/components/ui/TitledCard';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/useFormat';
 import { OfficialSource, SourceLink } from './OfficialSource';
@@ -62,10 +63,7 @@ export function MemoryOutcome({
         </Callout>
       )}
       {documents.length > 0 && (
-        <Card>
-          <Text variant="subheading" role="heading">
-            {t('migration.memory.documents')}
-          </Text>
+        <TitledCard title={t('migration.memory.documents')}>
           {documents.map((paper) => (
             <Row key={paper.en} align="flex-start">
               <Icon name="file-document-outline" size={20} color="brand" />
@@ -77,12 +75,9 @@ export function MemoryOutcome({
           <Text variant="caption" color="muted">
             {MEMORY_NOTES.missingPapers[language]}
           </Text>
-        </Card>
+        </TitledCard>
       )}
-      <Card>
-        <Text variant="subheading" role="heading">
-          {t('migration.memory.routes')}
-        </Text>
+      <TitledCard title={t('migration.memory.routes')}>
         {OPEN_ROUTES.map(({ article, who }) => (
           <Stack key={article} gap={2}>
             <Text variant="label" color="brand">
@@ -91,7 +86,7 @@ export function MemoryOutcome({
             <Text variant="small">{who[language]}</Text>
           </Stack>
         ))}
-      </Card>
+      </TitledCard>
       <OfficialSource name={t('migration.memory.law')} source={MEMORY_SOURCES.law}>
         <SourceLink name={t('migration.memory.instruction')} source={MEMORY_SOURCES.instruction} />
         <SourceLink name={t('migration.memory.civilCode')} source={MEMORY_SOURCES.civilCode} />

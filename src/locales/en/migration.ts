@@ -8,6 +8,7 @@ export const migration: typeof spanish = {
   tab: {
     cases: 'My cases',
     casesDetail: 'Track your cases with USCIS and the immigration court',
+    casesSignIn: 'Sign in to keep your cases. Only you can see them.',
     courts: 'Court directory',
     courtsDetail: '{{count}} locations and virtual hearings',
     civicsDetail: 'Practice in English and Spanish',

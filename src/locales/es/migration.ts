@@ -6,6 +6,7 @@ export const migration = {
   tab: {
     cases: 'Mis casos',
     casesDetail: 'Sigue tus trámites en USCIS y en la corte de inmigración',
+    casesSignIn: 'Entra para guardar tus casos. Solo tú los ves.',
     courts: 'Directorio de cortes',
     courtsDetail: '{{count}} sedes y audiencias virtuales',
     civicsDetail: 'Practica en inglés y español',

@@ -14,7 +14,7 @@ export type MigrationParams = {
   Citizenship: undefined;
   CivicsQuiz: undefined;
   CivicsAttempt: { attemptId: string };
-  CivicsStudy: { version: CivicsVersion; search?: string };
+  CivicsStudy: { version: CivicsVersion };
   MemoryLaw: undefined;
 };
 

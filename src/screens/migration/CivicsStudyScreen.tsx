@@ -28,11 +28,11 @@ function passes(item: Numbered, filter: Filter): boolean {
   return filter === 'all' || item.section === filter;
 }
 
-export function CivicsStudyScreen({ route: { params } }: ScreenProps<'CivicsStudy'>) {
+export function CivicsStudyScreen({ route }: ScreenProps<'CivicsStudy'>) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState(params.search ?? '');
+  const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
-  const { version } = params;
+  const { version } = route.params;
   if (!CIVICS_VERSIONS.includes(version)) return <MissingPage />;
   const items = searchCivics(CIVICS_BANKS[version], search).filter((item) => passes(item, filter));
 

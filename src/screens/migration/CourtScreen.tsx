@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COURT_SOURCES, COURTS } from '@content/courts';
@@ -6,15 +5,15 @@ import { courtAddress } from '@domain/migration/courts';
 import { CourtDetail } from '@/components/migration/CourtDetail';
 import { OfficialSource, SourceLink } from '@/components/migration/OfficialSource';
 import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListRow';
 import { MissingPage } from '@/components/ui/MissingPage';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TitledCard } from '@/components/ui/TitledCard';
 import { useFormat } from '@/hooks/useFormat';
 import type { ScreenProps } from '@/navigation/route';
-import { toast } from '@/services/feedback';
+import { copyText } from '@/services/clipboard';
 import { openLink } from '@/services/links';
 
 export function CourtScreen({ route }: ScreenProps<'Court'>) {
@@ -26,10 +25,6 @@ export function CourtScreen({ route }: ScreenProps<'Court'>) {
   const { phone, hours, note, page } = court;
   // Any day serves: only the time on the clock is shown.
   const onClock = (time: string) => format.time(Date.parse(`2000-01-01T${time}:00`));
-
-  async function copy(address: string) {
-    if (await setStringAsync(address)) toast(t('migration.courts.copied'));
-  }
 
   return (
     <Screen
@@ -52,7 +47,11 @@ export function CourtScreen({ route }: ScreenProps<'Court'>) {
           icon="map-marker-outline"
           label={t('migration.courts.address')}
           value={courtAddress(court)}
-          action={{ icon: 'content-copy', label: t('migration.courts.copy'), onPress: copy }}
+          action={{
+            icon: 'content-copy',
+            label: t('migration.courts.copy'),
+            onPress: (address) => copyText(address, t('migration.courts.copied')),
+          }}
         />
         <CourtDetail
           icon="phone-outline"
@@ -78,10 +77,7 @@ export function CourtScreen({ route }: ScreenProps<'Court'>) {
           from={hours?.from}
         />
       </ListGroup>
-      <Card>
-        <Text variant="subheading" role="heading">
-          {t('migration.courts.virtual')}
-        </Text>
+      <TitledCard title={t('migration.courts.virtual')}>
         <Callout
           tone="accent"
           icon="alert-outline"
@@ -92,7 +88,7 @@ export function CourtScreen({ route }: ScreenProps<'Court'>) {
           {t('migration.courts.byJudge')}
         </Text>
         <SourceLink name={t('migration.courts.findLink')} source={COURT_SOURCES.virtualHearings} />
-      </Card>
+      </TitledCard>
       <OfficialSource
         name={t(page ? 'migration.courts.page' : 'migration.courts.directory')}
         source={{ ...COURT_SOURCES.directory, url: page ?? COURT_SOURCES.directory.url }}

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile, TileGrid } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
 import { GUTTER, RADIUS } from '@/constants/layout';
+import { requireAccess } from '@/navigation/gate';
 import { openLink } from '@/services/links';
 import { useCivics } from '@/state/civics';
 
@@ -19,9 +20,15 @@ export function MigrationScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const latest = useCivics(({ unsent, sent }) => unsent.at(-1) ?? sent.at(-1));
+
+  async function openCases() {
+    if (await requireAccess('manageOwn', t('migration.tab.casesSignIn')))
+      navigation.navigate('Cases');
+  }
+
   return (
     <Screen header="large" title={t('common.tabs.Migration')}>
-      <Touchable onPress={() => navigation.navigate('Cases')}>
+      <Touchable onPress={openCases}>
         <Gradient style={styles.cases}>
           <IconDisc icon="card-account-details-outline" tone="solid" size={56} />
           <Stack gap={2} grow>

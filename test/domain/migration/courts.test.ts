@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { COURTS } from '@content/courts';
-import { courtAddress, findCourts } from '@domain/migration/courts';
+import type { Language } from '@domain/common/language';
+import { byState, courtAddress, findCourts } from '@domain/migration/courts';
 
 const ids = (state: string | null, search: string) =>
   findCourts(COURTS, state, search).map(({ id }) => id);
@@ -38,6 +39,12 @@ test.each([
   ['san francisco', 'concord'],
 ])('"%s" finds %s', (search, id) => {
   expect(ids(null, search)).toEqual([id]);
+});
+
+test('states are listed in the order of the reader’s language, and lose no court', () => {
+  const third = (language: Language) => byState(COURTS, language)[2]?.name;
+  expect([third('es'), third('en')]).toEqual(['Carolina del Norte', 'Colorado']);
+  expect(byState(COURTS, 'es').flatMap(({ courts }) => courts)).toHaveLength(COURTS.length);
 });
 
 test('an address is given only as far as it is known', () => {
