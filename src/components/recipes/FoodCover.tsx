@@ -49,7 +49,11 @@ const PATTERN = Array.from({ length: 9 * 5 }, (_, index) => {
 }).join('');
 
 /** The dish on a tiled table. It fills its parent, at any shape from square to 2.6 to 1. */
-export const FoodCover = memo(function FoodCover({ recipe }: { recipe: Recipe }) {
+export const FoodCover = memo(function FoodCover({
+  recipe,
+}: {
+  recipe: Pick<Recipe, 'id' | 'kind'>;
+}) {
   const [dish, table] = BY_RECIPE[recipe.id] ?? BY_KIND[recipe.kind];
   const [ground, pattern] = tiles[table];
   return (

@@ -4,10 +4,8 @@ import { usePagedRead, type PagedRead } from '@/hooks/useRead';
 import { readPage, type Cursor } from '@/services/database';
 import { useCivics } from '@/state/civics';
 import { useSession } from '@/state/session';
-import { useQuizSync } from './useQuizSync';
 
 export function useQuizHistory(): PagedRead<WithId<QuizAttempt>> {
-  useQuizSync();
   const { unsent, sent } = useCivics();
   const uid = useSession((session) => session.uid ?? '');
   const saved = usePagedRead({

@@ -61,7 +61,7 @@ export const migration: typeof spanish = {
   },
   civics: {
     title: 'Citizenship test',
-    whenFiled: 'When did you file your application (N-400)?',
+    whenFiled: 'When did you file your application (N-\u2060400)?',
     filed: { '2008': 'Before {{date}}', '2025': 'On or after {{date}}, or not yet' },
     rules: 'The {{version}} test: {{asked}} questions out of {{size}}. You pass with {{toPass}}.',
     senior: 'The 65/20 rule',

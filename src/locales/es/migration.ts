@@ -60,7 +60,7 @@ export const migration = {
   },
   civics: {
     title: 'Examen de ciudadanía',
-    whenFiled: '¿Cuándo presentaste tu solicitud N-400?',
+    whenFiled: '¿Cuándo presentaste tu solicitud N-\u2060400?',
     filed: { '2008': 'Antes del {{date}}', '2025': 'Desde el {{date}}, o todavía no' },
     rules: 'Examen de {{version}}: {{asked}} preguntas de {{size}}. Apruebas con {{toPass}}.',
     senior: 'Regla 65/20',

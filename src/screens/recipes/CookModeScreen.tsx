@@ -21,7 +21,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FONT } from '@/constants/typography';
 import { useRecipeWording } from '@/hooks/recipes/useRecipeWording';
-import { useTimerAlarm } from '@/hooks/recipes/useTimerAlarm';
 import type { ScreenProps } from '@/navigation/route';
 import { toast } from '@/services/feedback';
 import { finishCooking, setProgress, useProgress, useTimers } from '@/state/cooking';
@@ -36,7 +35,6 @@ export function CookModeScreen({ route }: ScreenProps<'CookMode'>) {
 function Cooking({ recipe }: { recipe: Recipe }) {
   // A browser may refuse the lock, and then there is none to release.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useTimerAlarm();
   const { t } = useTranslation();
   const { language, titleOf } = useRecipeWording();
   const navigation = useNavigation();
