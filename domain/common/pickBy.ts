@@ -2,5 +2,6 @@
 export function pickBy<T>(seed: string, choices: readonly [T, ...T[]]): T {
   let hash = 2166136261;
   for (const character of seed) hash = Math.imul(hash ^ character.charCodeAt(0), 16777619);
-  return choices[(hash >>> 8) % choices.length] ?? choices[0];
+  hash = Math.imul(hash ^ (hash >>> 15), 2246822507);
+  return choices[(hash >>> 16) % choices.length] ?? choices[0];
 }

@@ -24,8 +24,7 @@ async function downloadBy(page, button) {
 }
 
 async function reviewCard(page, title) {
-  await open(page, '/profile', logins.moderator);
-  await tap(page, /^Moderación/);
+  await open(page, '/moderation', logins.moderator);
   await sees(page, 'Intérpretes de español');
   await look(page, 'campaigns-review');
   const card = page.getByTestId(`review ${title}`);
@@ -272,8 +271,7 @@ test('a reader reports a campaign; a moderator voids a burst, undoes it and take
   await tap(page, /^Enviar/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await open(page, '/profile', logins.moderator);
-  await tap(page, /^Moderación/);
+  await open(page, '/moderation', logins.moderator);
   await tap(page, /^Picos de firmas/, 'radio');
   await tap(page, new RegExp(title));
   await tap(page, 'Contar sin anular');

@@ -32,7 +32,7 @@ export function CampaignSummary({ campaign }: { campaign: Campaign }) {
         <Avatar name={organiserName} size={28} />
         <Text variant="small" color="muted" grow>
           {t('campaigns.startedBy')} <Text variant="label">{organiserName}</Text> ·{' '}
-          {format.day(campaign.publishedAt ?? campaign.createdAt)}
+          {format.day(campaign.publishedAt ?? campaign.createdAt).replace(/ /g, '\u00a0')}
         </Text>
       </Row>
       <Card inset gap={10}>

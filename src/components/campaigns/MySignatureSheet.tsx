@@ -61,6 +61,7 @@ export function MySignatureSheet({ signature, onOpenCampaign, onClose }: Props) 
       )}
       <Card inset flush>
         <ToggleRow
+          dense
           {...nameSwitch}
           detail={setShown.isBusy ? t('campaigns.sign.saving') : nameSwitch.detail}
           value={showsName}

@@ -101,6 +101,7 @@ export function ReviewCard({ item }: { item: ReviewItem }) {
         </Row>
         <Card inset flush>
           <ListRow
+            dense
             leading={<Avatar name={organiserName} />}
             title={
               item.usesAlias ? t('campaigns.review.alias', { name: organiserName }) : organiserName

@@ -80,5 +80,5 @@ export function CheckboxField({ name, label }: Named<{ label: string }>) {
 
 export function ToggleField({ name, ...row }: Named<ListRowProps>) {
   const { value, onChange } = useFormValue<boolean>(name);
-  return <ToggleRow {...row} value={value} onChange={onChange} />;
+  return <ToggleRow dense {...row} value={value} onChange={onChange} />;
 }

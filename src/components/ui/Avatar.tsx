@@ -23,6 +23,7 @@ export function Avatar({
 }: Props) {
   const dataSaver = usePreferences((preferences) => preferences.dataSaver);
   const initials = name
+    .replace(/ (de|del|la|las|los|y)(?= )/g, '')
     .split(' ', 2)
     .map((word) => [...word][0])
     .join('')

@@ -1,12 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Day } from '@domain/common/time';
 import { useColors, useScheme } from '@/context/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { calendarFor } from './calendar';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 
@@ -17,9 +16,6 @@ export interface DateBoxProps extends FieldProps {
   max?: Day;
 }
 
-// At noon, no clock change can move the day.
-const toDate = (day?: Day | null) => (day ? parseISO(`${day}T12:00`) : undefined);
-
 /** Picks a calendar day with the phone's own calendar. No time of day leaves it. */
 export function DateBox({ value, onChange, min, max, ...field }: DateBoxProps) {
   const { t } = useTranslation();
@@ -27,15 +23,10 @@ export function DateBox({ value, onChange, min, max, ...field }: DateBoxProps) {
   const scheme = useScheme();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
-  const calendar = {
-    value: toDate(value) ?? new Date(),
-    minimumDate: toDate(min),
-    maximumDate: toDate(max),
-    onValueChange(_: unknown, date: Date) {
-      setIsOpen(false);
-      onChange(lightFormat(date, 'yyyy-MM-dd'));
-    },
-  };
+  const calendar = calendarFor({ value, min, max }, (day) => {
+    setIsOpen(false);
+    onChange(day);
+  });
   return (
     <Field {...field}>
       <PickerButton

@@ -16,19 +16,30 @@ export interface ListRowProps extends Pick<
   detail?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Smaller type, for a row inside a form. */
+  dense?: boolean;
   leading?: ReactNode;
   /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, detail, icon, tone, leading, trailing, ...touch }: ListRowProps) {
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  dense,
+  leading,
+  trailing,
+  ...touch
+}: ListRowProps) {
   const content = (
     <>
       {icon ? <IconDisc icon={icon} tone={tone} size={38} /> : leading}
       <Stack gap={2} grow>
-        <Text variant="strong">{title}</Text>
+        <Text variant={dense ? 'label' : 'strong'}>{title}</Text>
         {detail ? (
-          <Text variant="small" color="muted">
+          <Text variant={dense ? 'caption' : 'small'} color="muted">
             {detail}
           </Text>
         ) : null}

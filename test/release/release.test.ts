@@ -1,0 +1,62 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { isBuiltin } from 'node:module';
+import { expect, test } from 'vitest';
+import { sum } from '@domain/common/numbers';
+import { dependencies } from '../../functions/package.json';
+
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .map((name) => `${folder}/${name}`)
+    .filter((path) => statSync(path).isFile());
+const isMap = (path) => path.endsWith('.map');
+const bytesIn = (folder) =>
+  sum(
+    filesIn(folder)
+      .filter((path) => !isMap(path))
+      .map((path) => statSync(path).size),
+  );
+
+const BUNDLES = {
+  android: 'dist/_expo/static/js/android',
+  ios: 'dist/_expo/static/js/ios',
+  web: 'dist/_expo/static/js/web',
+  functions: 'functions/lib',
+};
+
+test.each(Object.entries(BUNDLES))(
+  'nothing in the %s bundle comes from dev/ or test/',
+  (_, folder) => {
+    const ours = filesIn(folder)
+      .filter(isMap)
+      .flatMap((path) => JSON.parse(readFileSync(path, 'utf8')).sources)
+      .filter((source) => !source.includes('node_modules'))
+      .map((source) => source.replace(process.cwd(), ''));
+    expect(ours.filter((source) => source.endsWith('noAdapters.ts'))).toHaveLength(1);
+    expect(ours.filter((source) => /(^|\/)(dev|test)\//.test(source))).toEqual([]);
+    for (const path of filesIn(folder).filter((file) => !isMap(file))) {
+      expect(
+        readFileSync(path, 'latin1').match(/demo-orillas|moderadora@example/)?.[0],
+      ).toBeUndefined();
+    }
+  },
+);
+
+test('the functions folder imports only what its own package.json lists', () => {
+  const imported = filesIn(BUNDLES.functions)
+    .filter((path) => !isMap(path))
+    .flatMap((path) => [
+      ...readFileSync(path, 'utf8').matchAll(
+        /(?:^import .*|^} from |\bimport\()"((?:@[^/"]+\/)?[^./"][^/"]*)[^"]*"[;)]/gm,
+      ),
+    ])
+    .map(([, name]) => name)
+    .filter((name) => !isBuiltin(name));
+  expect(imported).toContain('firebase-admin');
+  expect(imported.filter((name) => !(name in dependencies))).toEqual([]);
+});
+
+test('the Android code is under 8 MB and the bundled assets under 3 MB', () => {
+  expect(bytesIn(BUNDLES.android)).toBeLessThan(8e6);
+  const { assets } = JSON.parse(readFileSync('dist/metadata.json', 'utf8')).fileMetadata.android;
+  expect(sum(assets.map(({ path }) => statSync(`dist/${path}`).size))).toBeLessThan(3e6);
+});
