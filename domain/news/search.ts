@@ -1,4 +1,5 @@
 import { searchTerms } from '../common/search';
+import { fold } from '../common/text';
 import type { NewsItem } from './story';
 
 export const SEARCH_MAX = 120;
@@ -10,5 +11,5 @@ export function searchableText(story: Pick<NewsItem, 'title' | 'summary' | 'sour
 
 /** Terms match the starts of words, so without its plural "apagones" finds "apagón" too. */
 export function storyTerms(search: string): string[] {
-  return searchTerms(search).map((term) => term.replace(/^(.{4,}?)e?s$/, '$1'));
+  return searchTerms(fold(search).replace(/\b([a-z]{4,}?)e?s\b/g, '$1'));
 }

@@ -4,6 +4,7 @@ import { sources, stories } from '@server/news/collections';
 import { publishStory } from '@test/functions/news/stories';
 import { expect, look, open, shown, tap, test, type } from '@test/support/journey';
 import { newMember, newStaff } from '@test/support/people';
+import { signIn } from '@test/support/signIn';
 
 const [LEAD, VIDEO] = SAMPLE_STORIES;
 
@@ -21,7 +22,9 @@ async function scrollTo(page, locator) {
   }).toPass({ intervals: [0], timeout: 60_000 });
 }
 
-test('acceptance 1: signed out, tapping a reaction opens Sign-in', async ({ page }) => {
+test('acceptance 1: signed out, tapping a reaction opens Sign-in, which leads back', async ({
+  page,
+}) => {
   await open(page, '/');
   await card(page, LEAD).click();
   await expect(shown(page, LEAD.summary)).toBeVisible();
@@ -29,7 +32,9 @@ test('acceptance 1: signed out, tapping a reaction opens Sign-in', async ({ page
   await look(page, 'news-story');
   await reaction(page, 'Esperanza').click();
   await expect(shown(page, 'Entra para dejar tu reacción.')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: /correo/i })).toBeVisible();
+
+  await signIn(page, (await newMember()).email);
+  await expect(reaction(page, 'Esperanza')).toBeChecked();
 });
 
 test('Home pages to its oldest story, filters, and refreshes with only what is new', async ({
@@ -142,7 +147,7 @@ test('data saver is offered in Cuba, and then no picture or video loads until ta
 }) => {
   await open(page, '/');
   await card(page, LEAD).waitFor();
-  await scrollTo(page, card(page, SAMPLE_STORIES[5]));
+  await scrollTo(page, card(page, SAMPLE_STORIES[4]));
   await look(page, 'news-saver-offer');
   await tap(page, 'Ahorrar datos');
   await page.goto('/metadata.json');
@@ -169,7 +174,7 @@ test('staff see each outlet’s health, add one and switch it off', async ({ pag
   const [healthy] = (await sources.limit(1).get()).docs;
   const broken = {
     name: 'El Caído',
-    url: 'https://example.org/feed/',
+    url: `${healthy.get('url')}/portada`,
     fault: 'webPage',
     failuresInARow: 3,
   };

@@ -1,4 +1,5 @@
 import { PICTURE_SIZES, STORY_LIFETIME } from '@domain/news/story';
+import { deleteCommentsOn } from '../comments/writing';
 import { db } from '../platform/firebase';
 import { deleteAll, pagesOf } from '../platform/paging';
 import { reactions, storedPicture, stories, storyIndex } from './collections';
@@ -16,12 +17,15 @@ export async function expireStories(now: number): Promise<void> {
 }
 
 async function expire(newsId: string): Promise<void> {
-  // The story goes last, so that the next run finishes what a crash leaves.
+  // The story goes after its reactions, so that the next run finishes what a crash leaves.
   await deleteAll(reactions.where('newsId', '==', newsId));
-  await db.runTransaction(async (transaction) => {
+  const isGone = await db.runTransaction(async (transaction) => {
     const story = await transaction.get(stories.doc(newsId));
-    if (story.data()?.commentCount !== 0) return;
+    if (story.data()?.commentCount !== 0) return false;
     transaction.delete(story.ref).delete(storyIndex.doc(newsId));
     for (const size of PICTURE_SIZES) transaction.delete(storedPicture(newsId, size));
+    return true;
   });
+  // Hidden and removed comments are not counted, so some may be left.
+  if (isGone) await deleteCommentsOn({ targetType: 'news', targetId: newsId });
 }

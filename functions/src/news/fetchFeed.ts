@@ -3,6 +3,9 @@ import { FEED_MAX_BYTES, type NewsSource, type SourceFault } from '@domain/news/
 import { fetchSource } from '../platform/fetchSource';
 import { readFeed, UnreadableFeed, type Feed } from './feed/readFeed';
 
+/** Reading an outlet's whole archive would hold the processor while the others time out. */
+const MOST_ENTRIES = 1000;
+
 type Validators = Pick<NewsSource, 'etag' | 'lastModified'>;
 
 export type Reading =
@@ -25,7 +28,11 @@ export async function fetchFeed({ url, etag, lastModified }: NewsSource): Promis
     if (status >= 300) return { outcome: 'failed', fault: faultOfStatus(status) };
     return {
       outcome: 'read',
-      feed: readFeed(data, { address: url, contentType: String(headers['content-type']) }),
+      feed: readFeed(data, {
+        address: url,
+        contentType: String(headers['content-type']),
+        maxEntries: MOST_ENTRIES,
+      }),
       validators: { etag: headers.etag ?? null, lastModified: headers['last-modified'] ?? null },
     };
   } catch (error) {

@@ -101,7 +101,7 @@ function Footnote({ story }: { story: Story }) {
 
 const useStyles = makeStyles((colors) => ({
   body: { padding: 12 },
-  large: { aspectRatio: 2 },
+  large: { aspectRatio: 1.9 },
   small: { width: 88, height: 88, borderRadius: RADIUS.control },
   badge: {
     position: 'absolute',

@@ -16,6 +16,8 @@ export function useFeed(topic: Topic | null): PagedRead<Story> {
   const read = useRead({
     key,
     keep: 'public',
+    // Asking whether anything is new costs one tiny read.
+    freshFor: 0,
     load: async () => newestOf(await refreshFeed(topic, cached()?.data), STORIES_ON_DISK),
   });
   const [deeper, setDeeper] = useState<HeldFeed>();

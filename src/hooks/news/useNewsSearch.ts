@@ -1,4 +1,4 @@
-import { searchTerms } from '@domain/common/search';
+import { storyTerms } from '@domain/news/search';
 import { useRead } from '@/hooks/useRead';
 import { useSettled } from '@/hooks/useSettled';
 import { callFunction } from '@/services/functions';
@@ -7,14 +7,15 @@ import { SEARCHES, searchHeldStories } from './heldStories';
 
 /** Null until a word worth searching is typed. With no connection it searches the phone's copy. */
 export function useNewsSearch(typed: string) {
-  const search = searchTerms(useSettled(typed)).join(' ');
+  const search = useSettled(typed);
+  const terms = storyTerms(search).join(' ');
   const isCutOff = useConnection((connection) => connection !== 'online');
   const read = useRead({
-    key: [...SEARCHES, search],
+    key: [...SEARCHES, terms],
     keep: 'passing',
-    enabled: search !== '',
+    enabled: terms !== '',
     load: () => callFunction('searchNews', { search }),
     placeholder: () => (isCutOff ? searchHeldStories(search) : undefined),
   });
-  return search ? read : null;
+  return terms ? read : null;
 }

@@ -1,4 +1,4 @@
-import type { StoredStory, Story } from '@domain/news/story';
+import type { StoredStory } from '@domain/news/story';
 import { useRead } from '@/hooks/useRead';
 import { readDoc } from '@/services/database';
 import { useSavedStories } from '@/state/news';

@@ -4,6 +4,7 @@ import { OUTLETS } from '@content/news/outlets';
 import { check } from '@domain/api/problem';
 import { sum } from '@domain/common/numbers';
 import {
+  continuedBy,
   FEED_PAGE,
   newestOf,
   refreshFloor,
@@ -61,6 +62,17 @@ it('holds exactly the newest stories after any mix of publishing, paging and res
     expect(held.stories.length).toBeGreaterThanOrEqual(Math.min(FEED_PAGE, server.length));
   });
   fc.assert(property, { seed: 5 });
+});
+
+it('keeps a long scroll through a refresh, unless a gap opens above it', () => {
+  const feedOf = (times: number[], hasOlder = true): HeldFeed => ({
+    stories: times.map((time) => ({ id: `s${time}`, position: `${time}` }) as Story),
+    revision: 1,
+    hasOlder,
+  });
+  const scrolled = feedOf([4, 3, 2, 1], false);
+  expect(continuedBy(feedOf([5, 4]), scrolled)).toEqual(feedOf([5, 4, 3, 2, 1], false));
+  expect(continuedBy(feedOf([9, 8]), scrolled)).toEqual(feedOf([9, 8]));
 });
 
 it('counts each person once however often they change their reaction', () => {

@@ -50,7 +50,7 @@ describe('formats', () => {
 
   it('reads Latin-1, declared in the feed or by the server', () => {
     const xml = rss([item({ title: 'Año de sequía' })], 'ISO-8859-1');
-    expect(itemsOf(Buffer.from(xml, 'latin1'))[0]?.title).toBe('Año de sequía');
+    expect(itemsOf(Buffer.from(`\n${xml}`, 'latin1'))[0]?.title).toBe('Año de sequía');
     const undeclared = Buffer.from(xml.replace(/<\?.*\?>/, ''), 'latin1');
     const feed = readFeed(undeclared, { contentType: 'text/xml; charset=iso-8859-1' });
     expect(feed.entries[0]?.title).toBe('Año de sequía');
@@ -89,6 +89,7 @@ describe('text', () => {
   it.each([
     ['Pan & café, R&D y AT&T', 'Pan & café, R&D y AT&T'],
     ['&amp;#8220;Sí&amp;#8221; a la ma&amp;amp;ntilde;ana', '“Sí” a la mañana'],
+    ['&lt;![CDATA[Envuelto]]&gt;', 'Envuelto'],
     ['Caf&eacute;&nbsp;solo', 'Café solo'],
     [cdata('<em>Hoy</em> no<script>alert(1)</script>'), 'Hoy no'],
     ['&amp;lt;b&amp;gt;Doble&amp;lt;/b&amp;gt;', 'Doble'],

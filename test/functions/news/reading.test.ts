@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DAY } from '@domain/common/time';
 import { NO_REACTIONS, REACTION_KINDS } from '@domain/news/reactions';
+import { comments } from '@server/comments/store';
 import { reactions, storedPicture, stories, storyIndex } from '@server/news/collections';
 import { eraseNews } from '@server/news/erase';
 import { setReaction } from '@server/news/reactions';
@@ -79,12 +80,18 @@ it('expires old stories with no comments, and all that hangs from them', async (
   await stories.doc(discussed).update({ commentCount: 1 });
   await setReaction(silent, { userId: 'reader', kind: 'like' });
   await storedPicture(silent, 'small').set({ version: 'v', bytes: null, madeAt: 0 });
+  const hidden = await comments.add({ targetType: 'news', targetId: silent, status: 'flagged' });
   await runJob('expireNews');
   const exist = (references) =>
     Promise.all(references.map(async (reference) => (await reference.get()).exists));
   expect(await exist([stories.doc(discussed), stories.doc(recent)])).toEqual([true, true]);
   expect(
-    await exist([stories.doc(silent), storyIndex.doc(silent), storedPicture(silent, 'small')]),
+    await exist([
+      hidden,
+      stories.doc(silent),
+      storyIndex.doc(silent),
+      storedPicture(silent, 'small'),
+    ]),
   ).not.toContain(true);
   expect(await reactionsTo(silent)).toBe(0);
 });

@@ -29,8 +29,8 @@ export interface RawFeed {
 }
 
 /** RSS, RDF or Atom in one shape. Null for JSON Feed, which no outlet publishes. */
-export function parseAnyFormat(xml: string): RawFeed | null {
-  const { format, feed } = parseFeed(xml);
+export function parseAnyFormat(xml: string, maxItems?: number): RawFeed | null {
+  const { format, feed } = parseFeed(xml, { maxItems });
   if (format === 'json') return null;
   return format === 'atom' ? fromAtom(feed) : fromRss(feed);
 }

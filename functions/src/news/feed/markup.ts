@@ -21,13 +21,16 @@ const BLOCK_EDGE = /<\/?(?:p|br|div|li|h[1-6]|t[dhr]|blockquote|figure|section|h
 export function plainText(markup: string | undefined): string {
   let text = markup?.slice(0, MARKUP_MAX) ?? '';
   for (let depth = 0; depth < ESCAPE_DEPTH && /<|&#?\w+;/.test(text); depth += 1) {
-    text = withoutTags(text);
+    const plainer = withoutTags(text);
+    if (plainer === text) break;
+    text = plainer;
   }
   return cleanLine(text);
 }
 
 function withoutTags(markup: string): string {
   const prepared = markup
+    .replace(/<!\[CDATA\[|\]\]>/g, '')
     // Headlines use angle brackets as quotation marks, and ampersands as themselves.
     .replace(/<([a-z][\p{L}\d]*)( [^<>=]*)?>/giu, (whole, name: string) =>
       TAG_NAMES.has(name.toLowerCase()) ? whole : `&lt;${whole.slice(1)}`,

@@ -10,6 +10,8 @@ import { parseAnyFormat, type Attachment, type RawEntry, type RawFeed } from './
 import { embeddedIn, plainText } from './markup';
 import { summaryOf } from './summary';
 
+const BLANKS = Buffer.from(' \t\r\n');
+
 /** One entry, as plain text and whole http(s) addresses. */
 export interface FeedEntry {
   guid: string | null;
@@ -38,20 +40,28 @@ export class UnreadableFeed extends Error {
   }
 }
 
-interface Origin {
+interface ReadOptions {
   /** Where the feed was fetched from, for its relative addresses. */
   address?: string;
   contentType?: string;
+  /** Entries past this many are not read. */
+  maxEntries?: number;
 }
 
 /** Reads RSS, RDF, Atom or a YouTube channel. Throws `UnreadableFeed` for anything else. */
-export function readFeed(bytes: Buffer, { address, contentType = '' }: Origin = {}): Feed {
+export function readFeed(
+  bytes: Buffer,
+  { address, contentType = '', maxEntries }: ReadOptions = {},
+): Feed {
   if (bytes.length > FEED_MAX_BYTES) throw new UnreadableFeed('tooLarge');
+  // A blank line before the XML declaration would hide its encoding.
+  const start = bytes.findIndex((byte) => !BLANKS.includes(byte));
   const raw = parse(
-    decodeBuffer(bytes, {
+    decodeBuffer(bytes.subarray(start), {
       defaultEncoding: 'utf-8',
       transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
     }),
+    maxEntries,
   );
   const siteUrl = absoluteAddress(raw.link, address);
   const base = absoluteAddress(raw.base, address ?? siteUrl) ?? siteUrl ?? address;
@@ -63,13 +73,13 @@ export function readFeed(bytes: Buffer, { address, contentType = '' }: Origin = 
   return { title: plainText(raw.title), siteUrl, entries };
 }
 
-function parse(text: string): RawFeed {
+function parse(text: string, maxEntries?: number): RawFeed {
   if (!text.trim()) throw new UnreadableFeed('empty');
   const root = /<(!doctype html|html|head|body|rss|(?:\w+:)?(?:feed|rdf))[\s>]/i.exec(text)?.[1];
   if (root && /html|head|body/i.test(root)) throw new UnreadableFeed('webPage');
   let feed: RawFeed | null;
   try {
-    feed = parseAnyFormat(text);
+    feed = parseAnyFormat(text, maxEntries);
   } catch (cause) {
     throw new UnreadableFeed(cause instanceof DetectError ? 'notAFeed' : 'malformed', { cause });
   }
