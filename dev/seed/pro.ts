@@ -1,4 +1,4 @@
-import { startPurchase, verifyReceipt } from '@server/pro';
+import { startPurchase } from '@server/pro';
 import { invoke } from '../invoke';
 import { logins } from '../logins';
 import { backOffice } from '../standIns/stores/backOffice';
@@ -10,13 +10,13 @@ export async function seed(now: number) {
     ['googlePlay', logins.lapsedPro],
   ] as const) {
     const { accountToken } = await invoke(startPurchase, { store }, person);
-    const { receipt } = await backOffice.sell({
+    const { key } = await backOffice.sell({
       store,
       accountToken,
       payer: person.email,
       expiresAt: person.proUntil,
       autoRenews: person.proUntil > now,
     });
-    await invoke(verifyReceipt, { receipt, intent: 'purchase' }, person);
+    await backOffice.change(key, { notifies: true });
   }
 }

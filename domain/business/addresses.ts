@@ -9,7 +9,13 @@ export function nameInAddress(pasted: string): string {
   return path.split('/').filter(Boolean).pop() ?? '';
 }
 
-/** "https://mitienda.com/" reads as mitienda.com. */
+const READABLE_LENGTH = 48;
+
+/** An address to glance at. A long one keeps its site and its last part. */
 export function plainAddress(url: string): string {
-  return url.replace(/^https?:\/\/|\/$/g, '');
+  const plain = url.replace(/^https?:\/\/|\/$/g, '');
+  if (plain.length <= READABLE_LENGTH) return plain;
+  const [site] = plain.split('/');
+  const last = nameInAddress(plain);
+  return last === site || last.length > READABLE_LENGTH ? `${site}/…` : `${site}/…/${last}`;
 }

@@ -20,7 +20,7 @@ header svg{display:block;width:100%;height:3.5rem;margin:1.5rem 0 -1px;fill:var(
 h1{max-width:44rem;margin:auto;padding:0 1rem;font:700 clamp(1.875rem,8vw,3rem)/1.15 Georgia,serif}
 main{display:grid;gap:1rem;max-width:56rem;margin:auto;padding:1rem}
 nav{display:flex;flex-wrap:wrap;justify-content:center;gap:.75rem}
-nav a{display:flex;flex:1 1 8rem;align-items:center;justify-content:center;gap:.5rem;max-width:22rem;min-height:3.25rem;border-radius:.875rem;background:${bright};color:#fff;font-weight:600;text-decoration:none}
+nav a{display:flex;flex:1 1 9.5rem;align-items:center;justify-content:center;gap:.5rem;max-width:22rem;min-height:3.25rem;border-radius:.875rem;background:${bright};color:#fff;font-weight:600;text-decoration:none}
 nav a+a{background:#13703f}
 nav svg{width:1.375rem;fill:#fff}
 nav p{flex-basis:100%;color:var(--muted);text-align:center}
@@ -28,9 +28,10 @@ article{display:flex;flex-wrap:wrap;gap:1rem}
 section{flex:1 1 22rem;padding:1.25rem;border:1px solid var(--rule);border-radius:1.125rem;background:var(--card)}
 h2{margin-bottom:.5rem;font:700 1.25rem Georgia,serif}
 section p{white-space:pre-line}
-dl div{display:flex;flex-wrap:wrap;justify-content:space-between;gap:0 1rem;padding:.625rem 0;font-size:1rem}
+dl div{padding:.625rem 0;font-size:1rem}
 dl div+div{border-top:1px solid var(--rule)}
 dt{font-weight:600}
-dd{color:var(--muted);text-align:right;white-space:pre-line}
+dd{color:var(--muted);white-space:pre-line}
+@media(min-width:26rem){dl div{display:flex;justify-content:space-between;gap:1rem}dd{flex:none;text-align:right}}
 footer{padding:1rem 1rem 2.5rem;color:var(--muted);font-size:.875rem;text-align:center}`;
 }

@@ -61,7 +61,7 @@ export function counter(ledger: Ledger, chain: SigningChain): Router {
     .use(json({ type: '*/*' }))
     .post('/products', ({ body }, response) => {
       const { store, payer, ids } = visit.extend({ ids: z.array(z.string()) }).parse(body);
-      const pro: Product = { id: PRO_PRODUCT_ID, store, price: '4,99 US$' };
+      const pro: Product = { id: PRO_PRODUCT_ID, store, price: '4,99\u00a0US$' };
       response.json(ids.includes(pro.id) && outcomeFor(payer) !== 'unavailable' ? [pro] : []);
     })
     .post('/purchase', async ({ body }, response) => response.json(await purchase(body)))

@@ -45,7 +45,13 @@ export function standInStores(ledger: Ledger, credentials: Credentials, function
       const { event, notifies, ...fields }: SaleChange = body;
       Object.assign(event ? applyEvent(sale, event) : sale, fields);
       const papers = await papersOf(credentials, sale);
-      if (notifies) await fetch(`${functionsUrl}/${papers.notification.path}`, papers.notification);
+      const { path, ...post } = papers.notification;
+      const answer = notifies && (await fetch(`${functionsUrl}/${path}`, post));
+      if (answer && !answer.ok) {
+        return response
+          .status(502)
+          .send(`The server answered the notification with ${answer.status}.`);
+      }
       return response.json(papers);
     });
 }

@@ -69,6 +69,7 @@ export function PageCard({ page }: { page: BusinessPage }) {
             <PageCodeButton label={page.name} targetUrl={address} />
             <Button
               grow
+              compact
               icon="share-variant-outline"
               label={t('common.share')}
               onPress={() => shareLink(page.name, address)}
@@ -103,6 +104,7 @@ function PageCodeButton(fields: { label: string; targetUrl: string }) {
   return (
     <Button
       grow
+      compact
       variant="outline"
       icon="qrcode"
       label={t('business.page.code')}

@@ -98,7 +98,7 @@ export function PageForm({ page }: { page: BusinessPage | null }) {
 
 const useStyles = makeStyles((colors) => ({
   glimpse: {
-    height: 250,
+    height: 244,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     backgroundColor: colors.page,

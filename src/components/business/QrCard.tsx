@@ -48,6 +48,7 @@ export function QrCard({ code }: { code: WithId<QrCode> }) {
       <Row wrap>
         <Button
           grow
+          compact
           variant="outline"
           icon="tray-arrow-down"
           label={t('common.save')}
@@ -55,6 +56,7 @@ export function QrCard({ code }: { code: WithId<QrCode> }) {
         />
         <Button
           grow
+          compact
           icon="share-variant-outline"
           label={t('common.share')}
           onPress={() => sendTo('shareSheet')}

@@ -5,7 +5,6 @@ import { ReadView } from '@/components/ui/ReadView';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useQrCodes } from '@/hooks/business/useBusiness';
 import { plainAddress } from '@domain/business/addresses';
-import { excerpt } from '@domain/common/text';
 
 export function QrCodeList() {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function QrCodeList() {
               icon={block ? 'cancel' : 'qrcode'}
               tone={block ? 'danger' : 'accent'}
               title={label}
-              detail={block ? t('business.disabled') : excerpt(plainAddress(targetUrl), 60)}
+              detail={block ? t('business.disabled') : plainAddress(targetUrl)}
               onPress={() => navigation.navigate('QrCode', { shortCode: id })}
             />
           ))}

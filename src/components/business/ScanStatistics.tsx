@@ -56,7 +56,7 @@ function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
   const [range, setRange] = useState<ScanRange>(WEEK);
   const points = scansPerDay(stats, range, now).map(({ day, scans }, index) => {
     const name = range === WEEK ? format.pattern(day, 'EEE') : format.pattern(day, 'd MMM');
-    return { label: index === range - 1 ? t('common.today') : name, value: scans };
+    return { label: index === range - 1 ? t('business.scans.lastBar') : name, value: scans };
   });
   const city = stats.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
   return (

@@ -21,7 +21,7 @@ export function SlugField() {
       <TextField
         name="slug"
         label={t('business.page.slug')}
-        hint={plainAddress(publicUrl(pagePath(value || '…')))}
+        hint={value ? plainAddress(publicUrl(pagePath(value))) : t('business.page.slugHint')}
         error={typed && problem ? explain(problem) : undefined}
         trailing={
           isFree && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useIsPro } from '@/hooks/pro/usePlan';
 import { usePlanSummary } from '@/hooks/pro/usePlanSummary';
 import { useKeptReceipt } from '@/state/keptReceipt';
@@ -18,6 +19,13 @@ export function PlanRow() {
       tone={isPro ? 'solid' : 'accent'}
       title={isPro ? t('pro.name') : invitation}
       detail={isUnverified ? t('pro.states.unverified.title') : (summary ?? t('pro.inShort'))}
+      trailing={
+        isPro ? (
+          <Text variant="label" color="brand">
+            {t('pro.managePlan')}
+          </Text>
+        ) : undefined
+      }
       onPress={() => navigation.navigate('Upgrade')}
     />
   );

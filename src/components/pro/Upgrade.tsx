@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
@@ -8,8 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { useCheckout } from '@/hooks/pro/useCheckout';
 import { useIsPro } from '@/hooks/pro/usePlan';
 import { Benefits } from './Benefits';
-import { CheckoutAction, LegalLinks } from './CheckoutFooter';
+import { CheckoutAction } from './CheckoutAction';
 import { CheckoutNotice } from './CheckoutNotice';
+import { LegalLinks } from './LegalLinks';
 import { OfferCard } from './OfferCard';
 import { PlanCard } from './PlanCard';
 
@@ -19,6 +20,10 @@ export function Upgrade({ reason }: { reason?: string }) {
   const isPro = useIsPro();
   const checkout = useCheckout();
   const { restore, product, plan } = checkout;
+  const pitch = [reason, t('pro.pitch')].filter(Boolean).join(' ');
+  // On a short screen, a tall header and the footer would leave no room for the offer.
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < 640;
   return (
     <Screen
       header="brand"
@@ -34,18 +39,21 @@ export function Upgrade({ reason }: { reason?: string }) {
           onPress={() => restore.run()}
         />
       }
+      title={isShort && 'Pro'}
       below={
-        <Stack gap={8} style={styles.pitch}>
-          <Row accessible role="heading" aria-label={t('pro.name')}>
-            <Text variant="display" color="white" serif style={styles.wordmark}>
-              Orillas
-            </Text>
-            <Stack>
-              <Pill label="PRO" tone="solid" />
-            </Stack>
-          </Row>
-          <Text color="onGradientMuted">{[reason, t('pro.pitch')].filter(Boolean).join(' ')}</Text>
-        </Stack>
+        !isShort && (
+          <Stack gap={8} style={styles.pitch}>
+            <Row accessible role="heading" aria-label={t('pro.name')}>
+              <Text variant="display" color="white" serif style={styles.wordmark}>
+                Orillas
+              </Text>
+              <Stack>
+                <Pill label="PRO" tone="solid" />
+              </Stack>
+            </Row>
+            <Text color="onGradientMuted">{pitch}</Text>
+          </Stack>
+        )
       }
       footer={
         <Stack gap={10} aria-live="polite">
@@ -55,6 +63,7 @@ export function Upgrade({ reason }: { reason?: string }) {
         </Stack>
       }
     >
+      {isShort && <Text variant="strong">{pitch}</Text>}
       {isPro && <PlanCard />}
       <Benefits />
       {!isPro && (
@@ -71,7 +80,7 @@ export function Upgrade({ reason }: { reason?: string }) {
 }
 
 const styles = StyleSheet.create({
-  restore: { marginRight: 8 },
+  restore: { backgroundColor: 'transparent' },
   pitch: { paddingHorizontal: 4, paddingBottom: 12 },
   wordmark: { fontSize: 32, lineHeight: 40 },
 });

@@ -5,6 +5,7 @@ import { useCall } from '@/hooks/useWrite';
 import { toast } from '@/services/feedback';
 import { calls, type CallInput } from '@domain/api/calls';
 import type { BusinessPage } from '@domain/business/page';
+import { describePhone } from '@domain/business/phone';
 import { suggestSlug } from '@domain/business/slug';
 import { refresh } from './useBusiness';
 
@@ -25,7 +26,12 @@ export function usePageForm(page: BusinessPage | null, onSaved: () => void) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const save = useCall('saveBusinessPage', { refresh });
-  const initial: Values = { ...BLANK, language, ...page, phone: page?.phone ?? '' };
+  const initial: Values = {
+    ...BLANK,
+    language,
+    ...page,
+    phone: page?.phone ? describePhone(page.phone).text : '',
+  };
   const form = useForm({
     schema: calls.saveBusinessPage.input,
     initial,

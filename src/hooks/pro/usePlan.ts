@@ -3,6 +3,7 @@ import { useRead } from '@/hooks/useRead';
 import { readDoc } from '@/services/database';
 import { refreshAccount } from '@/services/session';
 import { useSession } from '@/state/session';
+import { SECOND } from '@domain/common/time';
 import type { Plan } from '@domain/pro/purchase';
 
 /** Unlike `runBusiness`, this stays true through a suspension. */
@@ -14,6 +15,8 @@ export function usePlan(pollEvery?: number) {
   return useRead({
     key: ['pro', 'plan', proUntil],
     keep: 'private',
+    // Short, so that coming back from the store's page shows what was changed there.
+    freshFor: 5 * SECOND,
     pollEvery,
     // A store's notification changes the account with the plan, so they are read together.
     load: async () => ((await refreshAccount())?.proUntil ? readDoc<Plan>(`plans/${uid}`) : null),

@@ -25,8 +25,7 @@ export const business: typeof spanish = {
     edit: 'Edit code',
     create: 'Create code',
     none: 'No codes yet',
-    noneDetail:
-      'Make one for your menu, catalogue or social page, and see how many people scan it.',
+    noneDetail: 'Make one for your menu, catalog or social page, and see how many people scan it.',
     target: 'Destination address',
     targetHint: 'The page that opens on scanning.',
     targetExample: 'myshop.com/menu',
@@ -48,6 +47,7 @@ export const business: typeof spanish = {
   },
   scans: {
     today: 'Today',
+    lastBar: 'Now',
     total: 'Total',
     perDay: 'Scans per day',
     unit: 'Scans',
@@ -75,7 +75,8 @@ export const business: typeof spanish = {
     fixFields: 'Check the fields marked in red.',
     name: 'Business name',
     slug: 'Page address',
-    slugFree: 'Free',
+    slugHint: 'We suggest one from the name.',
+    slugFree: 'Available',
     useSlug: 'Use {{slug}}',
     logo: 'Logo',
     description: 'Description',
@@ -83,7 +84,7 @@ export const business: typeof spanish = {
     phone: 'Phone',
     phoneHint: 'Outside Cuba, the US and Spain, add + and the country code.',
     hasWhatsApp: 'This number is on WhatsApp',
-    theme: 'Colour',
+    theme: 'Color',
     themes: {
       sea: 'Sea',
       palm: 'Palm',

@@ -63,6 +63,7 @@ export const pro: typeof spanish = {
     refunded: 'Refunded on {{day}}',
     ended: 'Ended on {{day}}',
   },
+  managePlan: 'Manage',
   manage: { appStore: 'Manage in the App Store', googlePlay: 'Manage in Google Play' },
   sandbox: 'Test purchase, not charged',
   notices: {
@@ -78,7 +79,7 @@ export const pro: typeof spanish = {
     billingUnavailable: 'Pro isn’t on sale in this store for now. You weren’t charged.',
     storeUnreachable: 'The store isn’t answering. Try again in a while.',
     receiptInvalid:
-      'The store doesn’t recognise that purchase. If you were charged, tap “Restore purchase”.',
+      'The store doesn’t recognize that purchase. If you were charged, tap “Restore purchase”.',
     purchaseOwnedElsewhere:
       'This subscription belongs to another Orillas account. Tap “Restore purchase” to move it here.',
   },

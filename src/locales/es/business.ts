@@ -50,6 +50,7 @@ export const business = {
   },
   scans: {
     today: 'Hoy',
+    lastBar: 'hoy',
     total: 'Total',
     perDay: 'Escaneos por día',
     unit: 'Escaneos',
@@ -77,6 +78,7 @@ export const business = {
     fixFields: 'Revisa los campos marcados en rojo.',
     name: 'Nombre del negocio',
     slug: 'Dirección de la página',
+    slugHint: 'Te sugerimos una a partir del nombre.',
     slugFree: 'Libre',
     useSlug: 'Usar {{slug}}',
     logo: 'Logo',

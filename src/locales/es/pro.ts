@@ -39,7 +39,7 @@ export const pro = {
     },
     pending: {
       title: 'Tu pago está pendiente',
-      message: 'Pro se activará solo cuando la tienda lo apruebe. Puedes cerrar esta pantalla.',
+      message: 'Pro se activará en cuanto la tienda lo apruebe. Puedes cerrar esta pantalla.',
     },
     cancelled: { title: 'Cancelaste la compra', message: 'No se te cobró nada.' },
     failed: {
@@ -65,6 +65,7 @@ export const pro = {
     refunded: 'Se reembolsó el {{day}}',
     ended: 'Terminó el {{day}}',
   },
+  managePlan: 'Gestionar',
   manage: { appStore: 'Gestionar en App Store', googlePlay: 'Gestionar en Google Play' },
   sandbox: 'Compra de prueba, sin cobro',
   notices: {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type * as z from 'zod';
 import { check } from '@domain/api/problem';
+import { nameInAddress, plainAddress } from '@domain/business/addresses';
 import { hours, weekTable, type Shift } from '@domain/business/hours';
 import { formerSlugsAfter } from '@domain/business/page';
 import { phone } from '@domain/business/phone';
@@ -124,4 +125,14 @@ describe('QR target', () => {
     '%s is not a web address',
     (targetUrl) => expect(reasonFor(qrCodeForm, { label: 'a', targetUrl })).toBe('addressNotWeb'),
   );
+});
+
+test.each([
+  ['https://example.org/', 'example.org'],
+  [`https://example.org/${'carta/'.repeat(9)}postres?mesa=4`, 'example.org/…/postres'],
+  [`https://example.org/?${'a'.repeat(90)}`, 'example.org/…'],
+])('an address is shown short (%#)', (url, shown) => expect(plainAddress(url)).toBe(shown));
+
+test('a pasted link gives its slug', () => {
+  expect(nameInAddress(' https://example.org/negocio/mi-cafe/?a=b/c#d ')).toBe('mi-cafe');
 });
