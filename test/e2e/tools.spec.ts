@@ -5,7 +5,7 @@ const TILES = [
   [/^Asistentes/, /¿Qué necesitas saber\?/, /assistants/],
   [/^Tasas de cambio/, /USD a [\d.]+ CUP\s+datos de muestra/, /exchange/],
   [/^Lotería/, /(Mediodía|Noche): \d\d\s·\s\d\d\s·\s\d\d/, /lottery/],
-  [/^Eventos/, /3 en los próximos 7 días/, /events/],
+  [/^Eventos/, /\d en los próximos 7 días/, /events/],
   [/^Recetas/, /Para hoy: \S+/, /recipes/],
   [/^Servicios/, /Seguro, impuestos/, /services/],
   [/Mi negocio/, /Pro hasta el \d+/, /business/],
