@@ -82,7 +82,7 @@ test('a member writes through a restart and a refusal, publishes, edits and dele
   await expect(page.getByRole('heading', { name: 'Del chat' })).toBeVisible();
   await expect(shown(page, /^El secreto es el comino tostado/)).toBeVisible();
   await expect(shown(page, /^comino$/)).toHaveCSS('font-family', /Bold/);
-  await expect(page.locator('img[src*="size=large"]')).toBeVisible();
+  await expect(page.locator('img[src*="/file/"][src*="size=large"]')).toBeVisible();
 
   await tap(page, 'Más opciones');
   await tap(page, 'Editar publicación');

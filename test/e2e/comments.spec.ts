@@ -79,6 +79,9 @@ test('the third report hides a comment, and a moderator restores it', async ({ p
 
   await db.doc(`profiles/${author.uid}`).update({ displayName: 'Fermín Ortega' });
   await open(page, '/moderation', await newStaff());
+  await tap(page, 'Todo lo pendiente');
+  await expect(shown(page, /^Comentarios · \d/)).toBeVisible();
+  await look(page, 'moderation-overview');
   await tap(page, /^Comentarios · \d/, 'radio');
   await expect(card(page, 'report', body)).toContainText('Oculto');
   await look(page, 'moderation-comments');

@@ -4,9 +4,8 @@ import { newCast, whoMay, whoReads, whoWrites } from '@test/support/rules';
 
 const EVERYONE = ['guest', 'stranger', 'owner', 'staff'];
 const READERS = {
-  'comments/visible': EVERYONE,
+  'comments/visible': ['staff'],
   'comments/flagged': ['staff'],
-  'comments/removed': ['staff'],
   'posts/published': EVERYONE,
   'posts/draft': ['owner'],
   'posts/removed': ['owner', 'staff'],
@@ -52,10 +51,31 @@ it.each(Object.entries(READERS))(
 const whoLists = (name, field, value, limit = 20) =>
   whoMay(cast, (client) => client.collection(name).where(field, '==', value).limit(limit).get());
 
-it('lists only what is public, a page at a time', async () => {
-  expect(await whoLists('comments', 'status', 'visible')).toEqual(EVERYONE);
-  expect(await whoLists('comments', 'status', 'visible', 101)).toEqual([]);
-  expect(await whoLists('comments', 'status', 'flagged')).toEqual([]);
+it('lists the visible comments of one public thread, and never all of a person’s', async () => {
+  await db.doc('campaigns/open').set({ status: 'active' });
+  await db.doc('campaigns/down').set({ status: 'rejected' });
+  const whoAsks = (fields, limit = 20) =>
+    whoMay(cast, (client) =>
+      Object.entries({ status: 'visible', ...fields })
+        .reduce(
+          (query, [field, value]) => query.where(field, '==', value),
+          client.collection('comments'),
+        )
+        .limit(limit)
+        .get(),
+    );
+  const story = { targetType: 'news', targetId: 'any' };
+  expect(await whoAsks(story)).toEqual(EVERYONE);
+  expect(await whoAsks({ targetType: 'post', targetId: 'published' })).toEqual(EVERYONE);
+  expect(await whoAsks({ targetType: 'campaign', targetId: 'open' })).toEqual(EVERYONE);
+  expect(await whoAsks({ targetType: 'post', targetId: 'removed' })).toEqual([]);
+  expect(await whoAsks({ targetType: 'campaign', targetId: 'down' })).toEqual([]);
+  expect(await whoAsks({ targetType: 'news', userId: cast.owner.uid })).toEqual([]);
+  expect(await whoAsks({ ...story, status: 'flagged' })).toEqual([]);
+  expect(await whoAsks(story, 101)).toEqual([]);
+});
+
+it('lists only published posts, a page at a time', async () => {
   expect(await whoLists('posts', 'status', 'published')).toEqual(EVERYONE);
   expect(await whoLists('posts', 'status', 'published', 101)).toEqual([]);
   expect(await whoLists('posts', 'status', 'draft')).toEqual([]);

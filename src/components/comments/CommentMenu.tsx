@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Comment } from '@domain/comments/comment';
@@ -24,6 +25,7 @@ interface Props {
 /** What a reader, the author or a moderator can do about a comment. */
 export function CommentMenu({ comment, isOpen, onClose, onDeleted }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id: commentId, userId } = comment;
   const { name } = useAuthor(userId);
   const isMine = useSession((session) => userId !== null && session.uid === userId);
@@ -53,6 +55,11 @@ export function CommentMenu({ comment, isOpen, onClose, onDeleted }: Props) {
       subtitle={excerpt(comment.body, 90)}
       onClose={onClose}
       actions={[
+        userId !== null && {
+          icon: 'account-outline',
+          title: t('comments.authorPage'),
+          onPress: () => navigation.navigate('Author', { authorId: userId }),
+        },
         isMine && {
           icon: 'trash-can-outline',
           tone: 'danger',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Decision } from '@domain/moderation/decisions';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Meta } from '@/components/ui/Meta';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
@@ -34,18 +34,21 @@ function DecisionCard({ area, action, subject, memberId, breach, note, staffId, 
   const about = memberId === undefined ? subject : member.name;
   const why = [breach && t(`moderation.reasons.${breach}`), note].filter(Boolean).join(': ');
   return (
-    <Card gap={8}>
-      <Text variant="strong">
-        {wordStored(`${area}.decisions.${action}`, {
-          defaultValue: t('moderation.history.decision'),
-        })}
-      </Text>
-      {about ? <Text variant="small">{about}</Text> : null}
-      {why ? <Callout message={why} /> : null}
-      <Row wrap gap={12}>
-        <Meta icon="shield-account-outline" label={staff.name} />
-        <Meta icon="clock-outline" label={format.dayAndTime(at)} />
-      </Row>
+    <Card>
+      {/* Nothing here can be pressed, so the entries take the focus that scrolls the list. */}
+      <Stack gap={8} accessible tabIndex={0}>
+        <Text variant="strong">
+          {wordStored(`${area}.decisions.${action}`, {
+            defaultValue: t('moderation.history.decision'),
+          })}
+        </Text>
+        {about ? <Text variant="small">{about}</Text> : null}
+        {why ? <Callout message={why} /> : null}
+        <Row wrap gap={12}>
+          <Meta icon="shield-account-outline" label={staff.name} />
+          <Meta icon="clock-outline" label={format.dayAndTime(at)} />
+        </Row>
+      </Stack>
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function SuspendSheet({ userId, onClose }: { userId: string; onClose(): v
       <Segmented
         options={SUSPENSION_DAYS.map((value) => ({
           value,
-          label: t('common.days', { count: value }),
+          label: value === 365 ? t('moderation.suspend.year') : t('common.days', { count: value }),
         }))}
         value={days}
         onChange={setDays}

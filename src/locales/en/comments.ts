@@ -15,6 +15,7 @@ export const comments: typeof spanish = {
   sent: 'Comment posted',
   signInReason: 'Sign in to comment.',
   menu: 'Options for the comment by {{name}}',
+  authorPage: 'See their page',
   delete: 'Delete my comment',
   deleteQuestion: 'Delete your comment?',
   deleteEffect: 'You won’t be able to get it back.',

@@ -2,6 +2,7 @@ import type { moderation as spanish } from '../es/moderation';
 
 export const moderation: typeof spanish = {
   title: 'Moderation',
+  overview: 'All waiting work',
   whichRule: 'Which rule was broken?',
   authorIsTold: 'It will no longer be shown, and its author will be told why.',
   reasons: {
@@ -69,6 +70,7 @@ export const moderation: typeof spanish = {
     toCommunity: 'Go to the blog',
   },
   suspend: {
+    year: '1 year',
     short: 'Suspend',
     title: 'Suspend {{name}}',
     effect: 'They can still read, but not comment, publish or sign.',

@@ -16,6 +16,7 @@ export const comments = {
   sent: 'Comentario publicado',
   signInReason: 'Entra para comentar.',
   menu: 'Opciones del comentario de {{name}}',
+  authorPage: 'Ver su página',
   delete: 'Eliminar mi comentario',
   deleteQuestion: '¿Eliminar tu comentario?',
   deleteEffect: 'No podrás recuperarlo.',

@@ -3,6 +3,7 @@ import type { Wording } from '../wording';
 
 export const moderation = {
   title: 'Moderación',
+  overview: 'Todo lo pendiente',
   whichRule: '¿Qué norma incumple?',
   authorIsTold: 'Dejará de verse, y le diremos el motivo a quien lo escribió.',
   reasons: {
@@ -69,6 +70,7 @@ export const moderation = {
     toCommunity: 'Ir al blog',
   },
   suspend: {
+    year: '1 año',
     short: 'Suspender',
     title: 'Suspender a {{name}}',
     effect: 'Podrá leer, pero no comentar, publicar ni firmar.',
