@@ -4,7 +4,7 @@ import type { ServiceType } from '@domain/services/forms';
 
 interface Advisory {
   text: Localized;
-  sourceName: string;
+  sourceName: Localized;
   source: Source;
 }
 
@@ -17,7 +17,7 @@ export const SERVICE_ADVISORIES: Partial<Record<ServiceType, Advisory>> = {
       es: 'La inscripción de HealthCare.gov para 2027 va del 1 de noviembre de 2026 al 15 de enero de 2027, y esta solicitud no te inscribe. Desde 2027 el subsidio es solo para ciudadanos, residentes, «entrantes» cubanos o haitianos y migrantes de los Pactos de Libre Asociación. No podemos asegurar que cuentes como entrante.',
       en: 'HealthCare.gov enrollment for 2027 runs from November 1, 2026 to January 15, 2027, and this request does not enroll you. From 2027 subsidies are only for citizens, residents, Cuban or Haitian entrants and Compact migrants. We cannot promise that you count as an entrant.',
     },
-    sourceName: 'HealthCare.gov',
+    sourceName: { es: 'Fechas en HealthCare.gov', en: 'Dates at HealthCare.gov' },
     source: { url: 'https://www.healthcare.gov/quick-guide/dates-and-deadlines/', asOf },
   },
   migrationAdvice: {
@@ -25,7 +25,7 @@ export const SERVICE_ADVISORIES: Partial<Record<ServiceType, Advisory>> = {
       es: 'Pedir asesoría no detiene ningún plazo ni te da un abogado en la corte. Si tienes una audiencia cerca, no esperes por nosotros: busca en la lista oficial de ayuda legal gratuita. Un notario no puede representarte en la corte.',
       en: 'Asking for advice stops no deadline and gives you no lawyer in court. If a hearing is near, do not wait for us: use the official list of free legal help. A notario cannot represent you in court.',
     },
-    sourceName: 'EOIR',
+    sourceName: { es: 'Lista de ayuda legal gratuita', en: 'List of free legal help' },
     source: {
       url: 'https://www.justice.gov/eoir/List-of-Pro-Bono-Legal-Service-Providers-icor',
       asOf,

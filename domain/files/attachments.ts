@@ -8,7 +8,7 @@ const EXTENSIONS = {
   'image/png': ['png'],
 } as const;
 
-export type AttachmentType = keyof typeof EXTENSIONS;
+type AttachmentType = keyof typeof EXTENSIONS;
 export const ATTACHMENT_TYPES = Object.keys(EXTENSIONS) as AttachmentType[];
 
 const STEM_MAX = 100;

@@ -11,6 +11,7 @@ export type Agency = (typeof AGENCIES)[number];
 
 const FULL_NAME_MAX = 150;
 export const RECORDS_WANTED_MAX = 1000;
+export const HEARING_LOCATION_MAX = 100;
 export const fullName = line(3, FULL_NAME_MAX);
 
 const optionalANumber = line(0, 40).transform((typed, context) => {
@@ -24,7 +25,7 @@ const optionalANumber = line(0, 40).transform((typed, context) => {
 export const recordsForm = z.object({
   agency: z.enum(AGENCIES),
   recordsWanted: paragraphs(10, RECORDS_WANTED_MAX),
-  hearingLocation: line(0, 100),
+  hearingLocation: line(0, HEARING_LOCATION_MAX),
   fullName,
   otherNames: line(0, 200),
   birthDay,

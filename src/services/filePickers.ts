@@ -53,7 +53,8 @@ export async function pickPicture(
 
 export async function pickDocuments(): Promise<PickedFile[]> {
   return (
-    (await getDocumentAsync({ type: ATTACHMENT_TYPES, multiple: true, base64: false })).assets ?? []
+    (await getDocumentAsync({ type: ATTACHMENT_TYPES, multiple: true, copyToCacheDirectory: true }))
+      .assets ?? []
   );
 }
 

@@ -72,7 +72,7 @@ export function AgencyRefresh({ tracked, startsAtOnce }: Props) {
           disabled
           icon="clock-outline"
           label={t(isSameDay(allowedAt, now) ? 'cases.waitUntil' : 'cases.waitUntilTomorrow', {
-            time: format.time(allowedAt),
+            time: format.time(allowedAt).replaceAll(' ', '\u00a0'),
             // Spanish says "la 1" but "las 2".
             count: Number(format.pattern(allowedAt, 'h')),
           })}

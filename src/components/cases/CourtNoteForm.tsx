@@ -7,12 +7,14 @@ import { DateField, Form, TextField } from '@/components/forms/fields';
 import { Button } from '@/components/ui/Button';
 import { CASES, type TrackedCase } from '@/hooks/cases/useCases';
 import { useForm } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
 import { useCall } from '@/hooks/useWrite';
 
 const NO_HEARING = { hearingDay: null, hearingTime: '', hearingPlace: '' };
 
 export function CourtNoteForm({ tracked }: { tracked: TrackedCase }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const [noteId] = useState(randomUUID);
   // The hearing carries over, so that a new note never drops it unseen.
@@ -32,6 +34,7 @@ export function CourtNoteForm({ tracked }: { tracked: TrackedCase }) {
     },
   });
 
+  const chosenDay = form.values.hearingDay;
   return (
     <Form form={form}>
       <TextField
@@ -41,8 +44,13 @@ export function CourtNoteForm({ tracked }: { tracked: TrackedCase }) {
         lines={2}
         max={COURT_NOTE_MAX}
       />
-      <DateField optional name="hearingDay" label={t('cases.court.hearingDay')} />
-      {form.values.hearingDay || form.errors.hearingDay ? (
+      <DateField
+        optional
+        name="hearingDay"
+        label={t('cases.court.hearingDay')}
+        hint={chosenDay ? format.pattern(chosenDay, 'PPPP') : undefined}
+      />
+      {chosenDay || form.errors.hearingDay ? (
         <>
           <TextField
             optional

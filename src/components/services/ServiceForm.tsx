@@ -92,21 +92,23 @@ export function ServiceForm({ type }: { type: ServiceType }) {
           </Row>
           {advisory && (
             <Callout title={t('services.form.before')} message={advisory.text[language]}>
-              <SourceLink name={advisory.sourceName} source={advisory.source} />
+              <SourceLink name={advisory.sourceName[language]} source={advisory.source} />
             </Callout>
           )}
           {fields.map((name) => (
             <ServiceInput key={name} name={name} />
           ))}
           <Field optional label={t('services.attachments.title')}>
-            {attachments.map((file) => (
-              <AttachedRow
-                key={file.id}
-                file={file}
-                onRemove={() => discard.run({ fileId: file.id })}
-              />
-            ))}
-            <AttachmentPicker uploads={uploads} attachedCount={attachments.length} />
+            <Stack>
+              {attachments.map((file) => (
+                <AttachedRow
+                  key={file.id}
+                  file={file}
+                  onRemove={() => discard.run({ fileId: file.id })}
+                />
+              ))}
+              <AttachmentPicker uploads={uploads} attachedCount={attachments.length} />
+            </Stack>
           </Field>
         </Stack>
       </Form>

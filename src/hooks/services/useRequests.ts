@@ -1,9 +1,8 @@
-import { problemOf } from '@domain/api/problem';
 import type { WithId } from '@domain/common/stored';
 import type { RequestStatus, ServiceRequest } from '@domain/services/request';
 import { useCan } from '@/hooks/useAccess';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { readCount, readDoc, readPage } from '@/services/database';
+import { readCount, readDocIfAllowed, readPage } from '@/services/database';
 import { useSession } from '@/state/session';
 
 export const SERVICE_REQUESTS = 'serviceRequests';
@@ -36,12 +35,7 @@ export function useRequest(requestId: string) {
     // It is mostly opened from a notice that it has just changed.
     freshFor: 0,
     placeholder: () => listed?.find(({ id }) => id === requestId),
-    load: () =>
-      readDoc<ServiceRequest>(`${SERVICE_REQUESTS}/${requestId}`).catch((error: unknown) => {
-        // The rules refuse a request that is gone just as they refuse somebody else's.
-        if (problemOf(error).reason === 'notAllowed') return null;
-        throw error;
-      }),
+    load: () => readDocIfAllowed<ServiceRequest>(`${SERVICE_REQUESTS}/${requestId}`),
   });
 }
 

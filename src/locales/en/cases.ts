@@ -5,7 +5,7 @@ export const cases: typeof spanish = {
   details: 'Case details',
   seeDetails: 'See details',
   empty: {
-    title: 'You track no case yet',
+    title: 'No cases yet',
     message: 'Add yours or a relative’s. In the app, only you see the numbers.',
   },
   kinds: {

@@ -65,7 +65,7 @@ export const cases = {
     lookUp: '1. Consulta a la corte',
     howToLookUp:
       'Copiamos el número para que lo pegues. La página te pedirá también la nacionalidad, y no muestra las audiencias de fianza.',
-    warningTitle: 'Mandan los papeles de la corte',
+    warningTitle: 'Lo que vale son los papeles de la corte',
     warning:
       'Si dicen otra cosa, guíate por ellos. Faltar a una audiencia puede traer una orden de deportación.',
     writeDown: '2. Anota lo que dice',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AGENCY_GUIDES, DHS_FOIA } from '@content/services/agencies';
 import {
   AGENCIES,
+  HEARING_LOCATION_MAX,
   RECORDS_WANTED_MAX,
   recordsForm,
   toggleRecordLine,
@@ -71,6 +72,7 @@ function RecordsStep() {
       {agency === 'eoir' && (
         <TextField
           {...named('hearingLocation')}
+          maxLength={HEARING_LOCATION_MAX}
           optional
           hint={t('services.hints.hearingLocation')}
         />
