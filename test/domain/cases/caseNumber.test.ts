@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { check } from '@domain/api/problem';
-import { caseForm, nextRefreshAt } from '@domain/cases/case';
+import { caseForm, nextRefreshAt, statusSteps } from '@domain/cases/case';
 import { formatCaseNumber, maskCaseNumber, parseCaseNumber } from '@domain/cases/caseNumber';
 import { HOUR } from '@domain/common/time';
 
@@ -44,6 +44,21 @@ describe('case numbers', () => {
       }),
       { seed: 4 },
     );
+  });
+});
+
+describe('a status and its history', () => {
+  const worded = (text) => ({ es: text, en: text });
+  const history = [{ day: '2026-11-03', text: worded('Case was received.') }];
+
+  it('never lends the status the date of another step', () => {
+    const title = worded('Case Was Denied');
+    expect(statusSteps({ title, history })).toEqual([{ text: title }, ...history]);
+  });
+
+  it('shows a step that is the status only once', () => {
+    const title = worded('Case Was Received');
+    expect(statusSteps({ title, history })).toEqual([{ day: '2026-11-03', text: title }]);
   });
 });
 
