@@ -15,7 +15,7 @@ export const ACTIVIST_LIMITS = {
 
 /** Why naming this person exposes them to nothing new. */
 export const LISTING_BASES = ['consent', 'publicVoice', 'documentedCase'] as const;
-export type ListingBasis = (typeof LISTING_BASES)[number];
+type ListingBasis = (typeof LISTING_BASES)[number];
 
 /** activists/{id}: public. It has no place for an address, a phone or a relative. */
 export interface Activist {

@@ -13,7 +13,7 @@ export function videoAddress(url: string): string | null {
   return FACEBOOK_PLAYER.test(url) || VIDEO_FILE.test(url) ? url : null;
 }
 
-export interface Playback {
+interface Playback {
   /** Only the known hosts' players are ever framed. Anything else is treated as a media file. */
   kind: 'frame' | 'file';
   src: string;
