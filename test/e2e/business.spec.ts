@@ -121,6 +121,7 @@ test('an owner builds a page, previews and publishes it, and gets its code in on
   await tap(page, 'Vista previa', 'tab');
   const preview = page.frameLocator('iframe[title="Vista previa"]').locator('body');
   await expect(preview).toContainText('9:00 a. m. – 7:30 p. m.');
+  await expect(preview.locator('img')).toBeVisible();
   await look(page, 'business-preview');
   const previewed = await preview.innerText();
   await tap(page, 'Publicar');

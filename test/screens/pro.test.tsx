@@ -1,5 +1,5 @@
 import { adapters } from '@adapters/app';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import Svg from 'react-native-svg';
@@ -37,8 +37,10 @@ const documents = {
   },
 };
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
 
 afterEach(() => delete adapters.billing);
 

@@ -103,6 +103,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.page,
   },
-  whole: { flex: 1 },
+  whole: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   hidden: { display: 'none' },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Chart } from '@/components/ui/Chart';
 import { Meta } from '@/components/ui/Meta';
+import { PromptCard } from '@/components/ui/PromptCard';
 import { ReadView } from '@/components/ui/ReadView';
 import { Segmented } from '@/components/ui/Segmented';
 import { SkeletonCards } from '@/components/ui/Skeleton';
@@ -43,7 +44,15 @@ export function ScanStatistics({ read }: { read: Read<QrStats | null> }) {
               { label: t('business.scans.total'), value: format.number(stats.total) },
             ]}
           />
-          <ScanChart stats={stats} now={now} />
+          {stats.total > 0 ? (
+            <ScanChart stats={stats} now={now} />
+          ) : (
+            <PromptCard
+              icon="qrcode-scan"
+              title={t('business.scans.none')}
+              message={t('business.scans.noneDetail')}
+            />
+          )}
         </>
       )}
     </ReadView>
@@ -75,7 +84,6 @@ function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
         unit={t('business.scans.unit')}
         summary={t('business.scans.summary', { count: scansInLast(stats, range, now), range })}
       />
-      {stats.total === 0 && <Meta icon="cellphone-screenshot" label={t('business.scans.none')} />}
       <Meta
         icon="clock-outline"
         label={t('business.scans.zone', { city: stats.timeZone === HAVANA ? 'Cuba' : city })}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Queue } from '@/components/moderation/queue';
-import { Chips, FilterBar } from '@/components/ui/Chips';
+import { Chips } from '@/components/ui/Chips';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchBox } from '@/components/ui/TextBox';
 import { useBusinessReview } from '@/hooks/business/useBusinessReview';
@@ -16,36 +16,36 @@ function BusinessReview() {
   const [pasted, setPasted] = useState('');
   const read = useBusinessReview(kind, useSettled(pasted));
   return (
-    <>
-      <FilterBar>
-        <SearchBox
-          label={t('business.review.search')}
-          autoCapitalize="none"
-          maxLength={WEB_ADDRESS_MAX}
-          value={pasted}
-          onChangeText={setPasted}
-        />
-        {pasted === '' && (
-          <Chips
-            options={BUSINESS_KINDS.map((value) => ({
-              value,
-              label: t(`business.review.latest.${value}`),
-            }))}
-            value={kind}
-            onChange={setKind}
+    <PagedList
+      read={read}
+      header={
+        <>
+          <SearchBox
+            label={t('business.review.search')}
+            autoCapitalize="none"
+            maxLength={WEB_ADDRESS_MAX}
+            value={pasted}
+            onChangeText={setPasted}
           />
-        )}
-      </FilterBar>
-      <PagedList
-        read={read}
-        renderItem={(item) => <ReviewCard key={item.id} item={item} />}
-        empty={{
-          icon: 'store-search-outline',
-          title: t('business.review.none'),
-          message: t('business.review.noneDetail'),
-        }}
-      />
-    </>
+          {pasted === '' && (
+            <Chips
+              options={BUSINESS_KINDS.map((value) => ({
+                value,
+                label: t(`business.review.latest.${value}`),
+              }))}
+              value={kind}
+              onChange={setKind}
+            />
+          )}
+        </>
+      }
+      renderItem={(item) => <ReviewCard key={item.id} item={item} />}
+      empty={{
+        icon: 'store-search-outline',
+        title: t('business.review.none'),
+        message: t('business.review.noneDetail'),
+      }}
+    />
   );
 }
 
