@@ -1,5 +1,4 @@
 match /qrCodes/{shortCode} {
-  allow get: if isMember() && resource == null;
   allow read: if isStaff() || isOwner(resource.data.ownerId);
 }
 

@@ -4,7 +4,7 @@ import type { Language, Localized } from '../common/language';
 
 /** Monday is 0. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+type Weekday = (typeof WEEKDAYS)[number];
 
 export const SHIFTS_MAX = 6;
 const MINUTES_A_DAY = 24 * 60;

@@ -35,7 +35,7 @@ export function withScans(stats: QrStats, instants: number[]): Pick<QrStats, 'to
   };
 }
 
-export interface DayScans {
+interface DayScans {
   day: Day;
   scans: number;
 }

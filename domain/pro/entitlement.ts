@@ -7,7 +7,7 @@ export function grantsPro(plan: Plan, now: number): boolean {
   return (plan.state === 'active' || plan.state === 'grace') && (plan.accessUntil ?? 0) > now;
 }
 
-export interface Entitlement {
+interface Entitlement {
   proUntil: number | null;
   plan: Plan | null;
 }
@@ -39,7 +39,7 @@ export function isAboutToLapse(plan: Plan, now: number): boolean {
   return grantsPro(plan, now) && !willRenew && !grantsPro(plan, now + LAPSE_WARNING);
 }
 
-export type PlanStatus = 'renews' | 'ends' | 'paymentDue' | 'onHold' | 'refunded' | 'ended';
+type PlanStatus = 'renews' | 'ends' | 'paymentDue' | 'onHold' | 'refunded' | 'ended';
 
 /** The account says whether someone is Pro. The plan, once it is known, adds the why. */
 export function planStatus(plan: Plan | null | undefined, isPro: boolean): PlanStatus {

@@ -1,6 +1,6 @@
 import { useCan } from '@/hooks/useAccess';
 import { useRead } from '@/hooks/useRead';
-import { readDoc, readList } from '@/services/database';
+import { readDoc, readDocIfAllowed, readList } from '@/services/database';
 import { useSession } from '@/state/session';
 import type { BusinessPage } from '@domain/business/page';
 import { QR_CODES_MAX, shortCode, type QrCode } from '@domain/business/qrCode';
@@ -30,7 +30,8 @@ export function useQrCode(id: string) {
     key: ['business', 'code', id],
     keep: 'private',
     placeholder: () => listed?.find((code) => code.id === id),
-    load: async () => (shortCode.safeParse(id).success ? readDoc<QrCode>(`qrCodes/${id}`) : null),
+    load: async () =>
+      shortCode.safeParse(id).success ? readDocIfAllowed<QrCode>(`qrCodes/${id}`) : null,
   });
 }
 

@@ -22,7 +22,7 @@ export interface VoidedOrder {
 }
 
 /** A notification's whole worth: which subscription to read again. */
-export interface Hint {
+interface Hint {
   key: string;
   mayBeVoided?: boolean;
 }
