@@ -1,12 +1,13 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolveLean } = require('./scripts/metro/resolveLean');
 
 const config = getDefaultConfig(__dirname);
 const adapters = process.env.ORILLAS_APP_ADAPTERS;
 
 // The one seam through which a build gets billing, notifications and a local back end.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
+  resolveLean(
     context,
     name === '@adapters/app' && adapters ? path.resolve(adapters) : name,
     platform,

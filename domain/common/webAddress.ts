@@ -1,5 +1,8 @@
 export const WEB_ADDRESS_MAX = 2000;
 
+// A phone's URL class leaves an accented host as it was typed.
+const HOST = /^[\p{L}\d_-]+(\.[\p{L}\d_-]+)+\.?$/u;
+
 export type WebAddressProblem = 'addressNotWeb' | 'addressInvalid';
 
 /** An http(s) address as people type it: "mitienda.com/menu" gets its https://. */
@@ -11,7 +14,7 @@ export function parseWebAddress(typed: string): { url: string } | { problem: Web
   try {
     const url = new URL(scheme ? text : `https://${text}`);
     // "banco.com@otro.com" leads to otro.com, so a user name is never let through.
-    const isPlain = !url.username && !url.password && /^[\w-]+(\.[\w-]+)+\.?$/.test(url.hostname);
+    const isPlain = !url.username && !url.password && HOST.test(url.hostname);
     return isPlain && url.href.length <= WEB_ADDRESS_MAX
       ? { url: url.href }
       : { problem: 'addressInvalid' };

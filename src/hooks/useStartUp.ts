@@ -6,6 +6,7 @@ import Icons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
+import { Appearance, Platform } from 'react-native';
 import { i18n } from '@/locales';
 import { useDrafts } from '@/state/drafts';
 import { usePreferences } from '@/state/preferences';
@@ -31,6 +32,13 @@ export function useStartUp(): boolean {
   const [{ languageCode }] = useLocales();
   const language = (chosen === 'system' ? languageCode : chosen) === 'en' ? 'en' : 'es';
   useEffect(() => void i18n.changeLanguage(language), [language]);
+
+  // The keyboard, the calendar and the share sheet follow the chosen theme too.
+  const theme = usePreferences((preferences) => preferences.theme);
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   return hasState && (hasFonts || fontError !== null);
 }

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Problem } from '@domain/api/problem';
@@ -22,6 +20,7 @@ function withProblems(catalogue: typeof es) {
 
 export const i18n = createInstance();
 
+// Hermes has no Intl.PluralRules. i18next then tells one from many, which suits both languages.
 void i18n.use(initReactI18next).init({
   lng: 'es',
   resources: { es: withProblems(es), en: withProblems(en) },

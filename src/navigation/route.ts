@@ -21,4 +21,7 @@ export interface Route<Name extends RouteName = RouteName> {
 export type Routes<Params> = { [Name in keyof Params & RouteName]: Route<Name> };
 
 // Not a native modal: on iOS that would cover the toasts, the sheets and the app lock.
-export const RISES: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+export const RISES: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  fullScreenGestureEnabled: false,
+};

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 let latest = { type: 'info', text1: '', until: 0 };
@@ -13,7 +13,9 @@ export function toast(message: string, type: 'success' | 'error' | 'info' = 'suc
 /** Shows the latest toast for what is left of its time. */
 export function showLatestToast(): void {
   const { until, ...shown } = latest;
-  if (until > Date.now()) Toast.show({ ...shown, visibilityTime: until - Date.now() });
+  // On Android the library does not lift a toast above the keyboard.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  if (until > Date.now()) Toast.show({ ...shown, position, visibilityTime: until - Date.now() });
 }
 
 export function haptic(kind: 'tap' | 'success' | 'error'): void {

@@ -9,7 +9,7 @@ export async function shareFile(
   mimeType: string,
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  const file = new File(outbox(), name.replace(/[\\/:%#?]/g, '-'));
+  const file = new File(outbox(), name.replace(/[\\/:%#?[\]|^]/g, '-'));
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType });

@@ -1,8 +1,7 @@
-import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 import { cause, proposal, terms } from '@domain/campaigns/proposal';
 import type { Rejection } from '@domain/campaigns/review';
 import { Form } from '@/components/forms/fields';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { CAMPAIGNS } from '@/hooks/campaigns/useCampaigns';
 import { useForm } from '@/hooks/useForm';
+import { useStepBack } from '@/hooks/useStepBack';
 import { useCall } from '@/hooks/useWrite';
 import { haptic, toast } from '@/services/feedback';
 import { useDrafts } from '@/state/drafts';
@@ -67,16 +67,7 @@ export function ProposalForm({ correcting }: Props) {
     },
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (index === 0 || Platform.OS !== 'android') return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIndex(index - 1);
-        return true;
-      });
-      return () => listener.remove();
-    }, [index]),
-  );
+  useStepBack(index > 0, () => setIndex(index - 1));
 
   const { name, fields, Content } = STEPS[index] ?? STEPS[0];
   async function goOn() {

@@ -1,12 +1,12 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Day } from '@domain/common/time';
-import { useColors, useScheme } from '@/context/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { calendarFor } from './calendar';
 import { Field, type FieldProps } from './Field';
+import { InlineCalendar } from './InlineCalendar';
 import { PickerButton } from './PickerButton';
 
 export interface DateBoxProps extends FieldProps {
@@ -20,13 +20,12 @@ export interface DateBoxProps extends FieldProps {
 export function DateBox({ value, onChange, min, max, ...field }: DateBoxProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const scheme = useScheme();
-  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
-  const calendar = calendarFor({ value, min, max }, (day) => {
+  const days = { value, min, max };
+  function pick(day: Day) {
     setIsOpen(false);
     onChange(day);
-  });
+  }
   return (
     <Field {...field}>
       <PickerButton
@@ -35,18 +34,12 @@ export function DateBox({ value, onChange, min, max, ...field }: DateBoxProps) {
         placeholder={t('common.chooseDate')}
         icon="calendar-blank-outline"
         onPress={() =>
-          Platform.OS === 'android' ? DateTimePickerAndroid.open(calendar) : setIsOpen(!isOpen)
+          Platform.OS === 'android'
+            ? DateTimePickerAndroid.open(calendarFor(days, pick))
+            : setIsOpen(!isOpen)
         }
       />
-      {isOpen && (
-        <DateTimePicker
-          {...calendar}
-          display="inline"
-          locale={format.language}
-          themeVariant={scheme}
-          accentColor={colors.brand}
-        />
-      )}
+      {isOpen && <InlineCalendar {...days} onPick={pick} />}
     </Field>
   );
 }

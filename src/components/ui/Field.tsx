@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS } from '@/constants/layout';
 import { FONT } from '@/constants/typography';
 import { makeStyles } from '@/context/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps & { counter?: string }>) {
   const { t } = useTranslation();
+  useAnnouncement(error);
   return (
     <Stack gap={6}>
       {label ? (

@@ -1,10 +1,11 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { matchesSearch } from '@domain/common/text';
 import { RADIUS, SHADOW } from '@/constants/layout';
 import { makeStyles, useColors } from '@/context/theme';
+import { Choices } from './Choices';
 import { Field, type FieldProps } from './Field';
 import type { Option, Picking } from './options';
 import { PickerButton } from './PickerButton';
@@ -28,8 +29,20 @@ export function Select<Value extends string>({
   const colors = useColors();
   const dropdown = useRef<IDropdownRef>(null);
   const isLong = options.length > MOST_WITHOUT_SEARCH;
+  // Low on a phone's screen, a list under the field would open as a sliver.
+  const isCentred = isLong || Platform.OS !== 'web';
+  const [isInline, setIsInline] = useState(false);
   // The library writes to the items that it is given.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+
+  async function open() {
+    Keyboard.dismiss();
+    // VoiceOver sees the library's whole list as one element.
+    const hasVoiceOver = Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (hasVoiceOver) setIsInline(!isInline);
+    else dropdown.current?.open();
+  }
+
   return (
     <Field {...field}>
       <View>
@@ -43,7 +56,7 @@ export function Select<Value extends string>({
             value={value}
             onChange={(option: Option<Value>) => onChange(option.value)}
             accessibilityLabel={field.label}
-            mode={isLong ? 'modal' : 'default'}
+            mode={isCentred ? 'modal' : 'default'}
             search={isLong}
             searchQuery={(typed, label) => matchesSearch(label, typed)}
             renderInputSearch={(search) => (
@@ -58,8 +71,8 @@ export function Select<Value extends string>({
             autoScroll={false}
             inverted={false}
             activeColor={colors.brandSoft}
-            backgroundColor={isLong ? colors.scrim : undefined}
-            containerStyle={[styles.list, isLong && styles.longList]}
+            backgroundColor={isCentred ? colors.scrim : undefined}
+            containerStyle={[styles.list, isCentred && styles.centred, isLong && styles.longList]}
             style={styles.anchor}
           />
         </View>
@@ -68,12 +81,20 @@ export function Select<Value extends string>({
           chosen={options.find((option) => option.value === value)?.label}
           placeholder={placeholder ?? t('common.choose')}
           icon="chevron-down"
-          onPress={() => {
-            Keyboard.dismiss();
-            dropdown.current?.open();
-          }}
+          onPress={open}
         />
       </View>
+      {isInline && (
+        <Choices
+          label={field.label}
+          options={options}
+          value={value}
+          onChange={(chosen) => {
+            setIsInline(false);
+            onChange(chosen);
+          }}
+        />
+      )}
     </Field>
   );
 }
@@ -89,7 +110,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: SHADOW.raised,
   },
-  longList: { width: 300, height: 440 },
+  centred: { width: 300 },
+  longList: { height: 440 },
   search: { padding: 8 },
   option: { paddingHorizontal: 14, paddingVertical: 12 },
 }));

@@ -30,7 +30,8 @@ const config: ToastConfig = {
 export function Toasts() {
   // A sheet has toasts of its own, and hands the current one on when it closes.
   useEffect(() => () => void setTimeout(showLatestToast), []);
-  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 96} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={config} topOffset={top + 64} bottomOffset={bottom + 96} />;
 }
 
 const useStyles = makeStyles((colors) => ({

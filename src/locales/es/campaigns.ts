@@ -15,7 +15,7 @@ export const campaigns = {
   today: '{{count, number}} hoy',
   startedBy: 'Iniciada por',
   addressedTo: 'Dirigida a:',
-  report: 'Denunciar campaña',
+  report: 'Reportar campaña',
   correct: 'Corregir y reenviar',
   seeCorrection: 'Ver la versión corregida',
   status: {
@@ -199,7 +199,7 @@ export const campaigns = {
   },
   review: {
     none: 'Ninguna campaña espera revisión.',
-    reported: 'Denunciadas',
+    reported: 'Reportadas',
     resent: 'Reenviada',
     goal: 'Meta {{goal, number}}',
     consent: 'Nombra a alguien y dice tener su permiso',

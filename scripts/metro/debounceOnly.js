@@ -1,0 +1,1 @@
+export { default as debounce } from 'lodash/debounce';
