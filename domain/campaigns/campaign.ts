@@ -31,6 +31,8 @@ export interface PublicTotals {
 export interface Campaign extends CampaignText, PublicTotals {
   status: CampaignStatus;
   closesAt: number | null;
+  /** By its owner, so nothing opens it again. */
+  wasClosedEarly: boolean;
   commentCount: number;
   createdAt: number;
   publishedAt: number | null;
@@ -47,6 +49,7 @@ export function newCampaign(text: CampaignText, now: number): Campaign {
     ...text,
     status: 'pending',
     closesAt: text.deadline === null ? null : closingInstant(text.deadline),
+    wasClosedEarly: false,
     signatureCount: 0,
     countries: [],
     latestDay: null,
@@ -76,7 +79,7 @@ export function statusForCount(campaign: Campaign, count: number, now: number): 
   if (!isPublic(campaign)) return campaign.status;
   if (count >= campaign.goal) return 'achieved';
   if (campaign.status !== 'achieved') return campaign.status;
-  return isPastDeadline(campaign, now) ? 'closed' : 'active';
+  return campaign.wasClosedEarly || isPastDeadline(campaign, now) ? 'closed' : 'active';
 }
 
 /** Rounded down, so that 100 means the goal was reached. */

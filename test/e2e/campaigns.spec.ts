@@ -266,7 +266,7 @@ test('a reader reports a campaign; a moderator voids a burst, undoes it and take
   await addCrowd(id, 100, (index) => ({ accountAge: index > 70 ? 'hour' : 'older' }));
   await open(page, `/campaigns/${id}`, await newMember());
   await tap(page, 'Más opciones');
-  await tap(page, 'Denunciar campaña');
+  await tap(page, 'Reportar campaña');
   await page.getByRole('radio').first().click();
   await tap(page, /^Enviar/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -285,7 +285,7 @@ test('a reader reports a campaign; a moderator voids a burst, undoes it and take
   expect(await stored(id)).toMatchObject({ status: 'achieved', signatureCount: 100 });
 
   await tap(page, 'Volver');
-  await tap(page, /^Denunciadas/, 'radio');
+  await tap(page, /^Reportadas/, 'radio');
   await sees(page, title);
   await look(page, 'campaigns-reported');
   await tap(page, /^Retirar/);

@@ -13,10 +13,19 @@ import {
 } from '@domain/campaigns/tally';
 import { sum } from '@domain/common/numbers';
 import { dayIn, HAVANA } from '@domain/common/time';
+import { retract } from '../inbox/notices';
 import { db } from '../platform/firebase';
 import { groupCommit, writeGuarded } from '../platform/groupCommit';
-import { tellSupporters } from './notices';
-import { campaigns, ownerships, shownNames, signatures, signedMailboxes, tallies } from './store';
+import { tellSupporters, topicOf } from './notices';
+import {
+  campaigns,
+  ownerships,
+  shownNames,
+  signatures,
+  signedMailboxes,
+  tallies,
+  titles,
+} from './store';
 
 /** A campaign as the changes before this one in the same commit have left it. */
 export interface Round {
@@ -52,6 +61,11 @@ export function writeTotals(batch: WriteBatch, stored: StoredTotals, tally: Tall
   const reached = MILESTONES.filter((milestone) => percent >= milestone).at(-1) ?? 0;
   const hasFallen = before.status === 'achieved' && status !== 'achieved';
   const about = { campaignId: stored.campaign.id, title: before.title, at: now };
+  if (status !== before.status) {
+    // What is no longer true leaves the inboxes, and is news again if it comes back.
+    retract(batch, topicOf(about.campaignId), hasFallen ? 'achieved' : 'reopened');
+    batch.update(titles.doc(about.campaignId), { isActive: status === 'active' });
+  }
   if (hasFallen) tellSupporters(batch, { ...about, event: 'reopened' });
   if (reached > tally.milestone && isPublic(before)) {
     if (status === 'achieved') tellSupporters(batch, { ...about, event: 'achieved' });

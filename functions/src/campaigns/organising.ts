@@ -1,24 +1,27 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '@domain/api/problem';
-import { isPublic, type Campaign } from '@domain/campaigns/campaign';
+import { isPastDeadline, isPublic, type Campaign } from '@domain/campaigns/campaign';
 import { signingRefusal } from '@domain/campaigns/signing';
 import { dayIn, daysEndingOn, HAVANA } from '@domain/common/time';
 import { screenText } from '../moderation/screenText';
 import { callable } from '../platform/callable';
 import { db } from '../platform/firebase';
 import { tellSupporters } from './notices';
-import { campaigns, ownCampaign, tallies, updatesOf } from './store';
+import { campaigns, ownCampaign, tallies, titles, updatesOf } from './store';
 
 const CHART_DAYS = 90;
 
 export function close(
   transaction: Transaction,
   campaignId: string,
-  { title, closesAt }: Campaign,
+  campaign: Campaign,
   now: number,
 ): void {
+  const { title, closesAt } = campaign;
+  transaction.update(titles.doc(campaignId), { isActive: false });
   transaction.update(campaigns.doc(campaignId), {
     status: 'closed',
+    wasClosedEarly: !isPastDeadline(campaign, now),
     endedAt: Math.min(now, closesAt ?? now),
   });
   tellSupporters(transaction, { event: 'closed', campaignId, title, at: now });

@@ -14,9 +14,12 @@ const MOST_SIMILAR = 3;
 // No folded word has a capital, so this cannot be typed as a search.
 const categoryTerm = (category: Category) => `IN${category}`;
 
-export function searchEntry({ title, addressee, category }: Campaign) {
+export function searchEntry({ title, addressee, category, status }: Campaign) {
   const terms = [...indexTerms(`${title} ${addressee}`), categoryTerm(category)];
-  return { terms: Object.fromEntries(terms.map((term) => [term, true as const])) };
+  return {
+    terms: Object.fromEntries(terms.map((term) => [term, true as const])),
+    isActive: status === 'active',
+  };
 }
 
 const havingAll = (terms: string[]) =>
@@ -51,7 +54,7 @@ export const findSimilarCampaigns = callable('findSimilarCampaigns', async ({ ti
   );
   const found = await Promise.all(
     (stems.length === 1 ? [stems] : pairs).map((terms) =>
-      havingAll(terms).limit(RESULTS_A_PAGE).get(),
+      havingAll(terms).where('isActive', '==', true).limit(RESULTS_A_PAGE).get(),
     ),
   );
   const hits = new Map<string, number>();

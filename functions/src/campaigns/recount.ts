@@ -1,6 +1,8 @@
+import type { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import { countSignature, emptyTally } from '@domain/campaigns/tally';
 import { sum } from '@domain/common/numbers';
+import { DAY } from '@domain/common/time';
 import { moderationLog } from '../moderation/log';
 import { dataOrRefuse } from '../platform/firebase';
 import { groupCommit } from '../platform/groupCommit';
@@ -48,19 +50,26 @@ const recount = groupCommit<void, void>(async (campaignId, _, batch) => {
   return [];
 });
 
+async function recountAll(query: Query): Promise<void> {
+  for await (const page of pagesOf(query, 20)) {
+    await Promise.all(
+      page.map(({ id }) =>
+        recount(id).catch((error: unknown) => logger.error('Recount failed', id, error)),
+      ),
+    );
+  }
+}
+
 export const recountCampaigns = job(
   'every day 04:00',
-  async () => {
-    for await (const page of pagesOf(
-      campaigns.where('publishedAt', '>', 0).select('publishedAt'),
-      20,
-    )) {
-      await Promise.all(
-        page.map(({ id }) =>
-          recount(id).catch((error: unknown) => logger.error('Recount failed', id, error)),
-        ),
-      );
-    }
+  async (now) => {
+    await recountAll(campaigns.where('status', '==', 'active'));
+    await recountAll(
+      campaigns
+        .where('status', 'in', ['achieved', 'closed'])
+        .where('endedAt', '>', now - 30 * DAY)
+        .orderBy('endedAt', 'desc'),
+    );
   },
   { timeoutSeconds: 1800 },
 );

@@ -13,7 +13,7 @@ import { db } from '../platform/firebase';
 import { sizeOf } from '../platform/paging';
 import { tellOwner, topicOf } from './notices';
 import { searchEntry } from './reading';
-import { campaigns, campaignToJudge, ownerships, titles } from './store';
+import { campaigns, campaignToJudge, othersWithCover, ownerships, titles } from './store';
 
 const PAGE_SIZE = 10;
 
@@ -31,7 +31,7 @@ function approve(transaction: Transaction, { campaignId, campaign, ownerId, now 
     publishedAt: now,
     ...publicTotals(emptyTally(), now),
   });
-  transaction.set(titles.doc(campaignId), searchEntry(campaign));
+  transaction.set(titles.doc(campaignId), searchEntry({ ...campaign, status: 'active' }));
   setFilePublic(transaction, campaign.coverId, true);
   if (!ownerId) return;
   transaction.update(ownerships.doc(campaignId), { verdict: 'approved' });
@@ -44,17 +44,18 @@ function approve(transaction: Transaction, { campaignId, campaign, ownerId, now 
   });
 }
 
-function reject(
+async function reject(
   transaction: Transaction,
   { campaignId, campaign, ownerId, now }: Judged,
   rejection: Rejection,
-): void {
+): Promise<void> {
+  const sharing = await othersWithCover(transaction, campaignId, campaign);
   transaction.update(campaigns.doc(campaignId), {
     status: 'rejected',
     endedAt: campaign.endedAt ?? now,
   });
   transaction.delete(titles.doc(campaignId));
-  setFilePublic(transaction, campaign.coverId, false);
+  if (!sharing.some(isPublic)) setFilePublic(transaction, campaign.coverId, false);
   settleReports(transaction, { kind: 'campaign', targetId: campaignId });
   if (!ownerId) return;
   transaction.update(ownerships.doc(campaignId), { verdict: 'rejected', rejection });
@@ -73,7 +74,7 @@ export const moderateCampaign = callable('moderateCampaign', (input, staff) =>
     const judged = { campaignId, campaign, ownerId, now: staff.now };
     const rejection =
       input.decision === 'approve' ? null : { reason: input.reason, note: input.note };
-    if (rejection) reject(transaction, judged, rejection);
+    if (rejection) await reject(transaction, judged, rejection);
     else approve(transaction, judged);
     logDecision(transaction, staff, {
       area: 'campaigns',

@@ -28,7 +28,8 @@ export async function sign(
     mailboxId,
     apply(earlier, { campaign, ownerId, usedMailboxes, batch }) {
       if (earlier?.voidingId) throw new Refusal('signatureVoided');
-      if (earlier?.receipt?.requestId === requestId) return earlier;
+      // After a lost reply, the signer may have turned their name off before trying again.
+      if (earlier?.receipt?.requestId === requestId) return { ...earlier, ...signer };
       if (earlier || usedMailboxes.has(mailboxId)) throw alreadySigned();
       const refusal = signingRefusal(campaign, now);
       if (refusal) throw new Refusal(refusal);

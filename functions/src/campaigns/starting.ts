@@ -3,10 +3,11 @@ import { Refusal } from '@domain/api/problem';
 import { newCampaign, type Campaign } from '@domain/campaigns/campaign';
 import { PENDING_MAX, textOf } from '@domain/campaigns/proposal';
 import { claimFile, deleteFile } from '../files/claims';
+import { moderationLog } from '../moderation/log';
 import { callable } from '../platform/callable';
 import { db } from '../platform/firebase';
 import { keyedHash } from '../platform/settings';
-import { campaigns, ownCampaign, ownerships } from './store';
+import { campaigns, othersWithCover, ownCampaign, ownerships } from './store';
 
 export const startCampaign = callable(
   'startCampaign',
@@ -53,13 +54,13 @@ export const startCampaign = callable(
 export async function deleteUnpublished(
   transaction: Transaction,
   id: string,
-  { coverId }: Campaign,
+  campaign: Campaign,
 ): Promise<void> {
-  // A correction shares the cover of the campaign that it corrects.
-  const withCover =
-    coverId && (await transaction.get(campaigns.where('coverId', '==', coverId).limit(2)));
+  const sharing = await othersWithCover(transaction, id, campaign);
+  const decisions = await transaction.get(moderationLog.where('targetId', '==', id));
   const corrected = await transaction.get(ownerships.where('correctedAs', '==', id));
-  if (withCover && withCover.size === 1) deleteFile(transaction, coverId);
+  if (sharing.length === 0) deleteFile(transaction, campaign.coverId);
+  decisions.forEach(({ ref }) => transaction.update(ref, { subject: '', note: '' }));
   corrected.forEach(({ ref }) => transaction.update(ref, { correctedAs: null }));
   transaction.delete(campaigns.doc(id));
   transaction.delete(ownerships.doc(id));

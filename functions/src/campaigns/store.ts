@@ -1,4 +1,4 @@
-import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '@domain/api/problem';
 import { campaignPath, type Campaign } from '@domain/campaigns/campaign';
 import type { CampaignUpdate } from '@domain/campaigns/proposal';
@@ -17,7 +17,9 @@ export const shownNames = collection<ShownName>('shownNames');
 export const signedMailboxes = collection<{ campaignId: string }>('signedMailboxes');
 export const voidings = collection<Voiding>('voidings');
 /** Public campaigns' search terms. As a map, several can be matched in one query. */
-export const titles = collection<{ terms: Record<string, true> }>('campaignTitles');
+export const titles = collection<{ terms: Record<string, true>; isActive: boolean }>(
+  'campaignTitles',
+);
 
 export const updatesOf = (id: string) => collection<CampaignUpdate>(`${campaignPath(id)}/updates`);
 
@@ -31,6 +33,13 @@ export const namesOn = (campaignId: string) =>
     .where('campaignId', '==', campaignId)
     .orderBy('day', 'desc')
     .orderBy('__name__', 'desc');
+
+/** A correction, or a second sending, shares its cover with the first. */
+export async function othersWithCover(transaction: Transaction, id: string, { coverId }: Campaign) {
+  if (!coverId) return [];
+  const { docs } = await transaction.get(campaigns.where('coverId', '==', coverId));
+  return docs.filter((other) => other.id !== id).map((other) => other.data());
+}
 
 interface Reader {
   get<T>(reference: DocumentReference<T>): Promise<DocumentSnapshot<T>>;

@@ -31,6 +31,8 @@ async function moveAll(
   to: string | null,
 ): Promise<void> {
   for await (const page of pagesOf(query, 400)) {
+    // A large voiding takes minutes, and may be undone meanwhile.
+    if (to && dataOrRefuse(await voidings.doc(to).get()).isUndone) return;
     await Promise.all(
       page.map((snapshot) =>
         changeSignature(snapshot.data().campaignId, {
@@ -115,7 +117,7 @@ export const voidSignatures = callable(
     });
     // Whoever signs after the decision was not part of it.
     const until = Math.min(voiding.until, voiding.at + 1);
-    if (!voiding.isUndone) await moveAll(matching({ ...voiding, until }), null, requestId);
+    await moveAll(matching({ ...voiding, until }), null, requestId);
   },
   LONG,
 );
@@ -125,16 +127,17 @@ export const undoVoiding = callable(
   async ({ voidingId }, staff) => {
     const { campaignId, isUndone } = dataOrRefuse(await voidings.doc(voidingId).get());
     const { campaign } = await campaignToJudge(campaignId, staff.uid);
+    if (!isUndone) {
+      const batch = db.batch().update(voidings.doc(voidingId), { isUndone: true });
+      logDecision(batch, staff, {
+        area: 'campaigns',
+        action: 'undoVoid',
+        targetId: campaignId,
+        subject: campaign.title,
+      });
+      await batch.commit();
+    }
     await moveAll(voidedBy(voidingId), voidingId, null);
-    if (isUndone) return;
-    const batch = db.batch().update(voidings.doc(voidingId), { isUndone: true });
-    logDecision(batch, staff, {
-      area: 'campaigns',
-      action: 'undoVoid',
-      targetId: campaignId,
-      subject: campaign.title,
-    });
-    await batch.commit();
   },
   LONG,
 );

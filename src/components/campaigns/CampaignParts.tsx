@@ -53,6 +53,8 @@ export function CampaignCover({
       size={shape === 'hero' ? 'large' : 'small'}
       isPrivate={!isPublic(campaign)}
       underDataSaver={shape === 'hero' ? 'offer' : 'hide'}
+      // Only an opened campaign loads its large cover, so on disk it would tell which.
+      cachePolicy={shape === 'hero' ? 'memory' : 'disk'}
       style={COVER_SHAPES[shape]}
     />
   );

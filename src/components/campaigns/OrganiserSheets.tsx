@@ -16,7 +16,8 @@ export function UpdateSheet({ campaign, onClose }: Props) {
   const form = useForm({
     schema: updateText,
     initial: { body: '' },
-    draft: `campaign-update-${campaign.id}`,
+    // With no id in its name, the draft does not tell whose campaign this is.
+    draft: 'campaign-update',
     onSubmit: ({ body }): Promise<boolean> => post.run({ campaignId: campaign.id, body }),
   });
   const post = useCall('postCampaignUpdate', {

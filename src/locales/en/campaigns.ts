@@ -56,6 +56,10 @@ export const campaigns: typeof spanish = {
     none: 'Every name is private',
     about: 'Only those who chose to show their name appear here.',
   },
+  comments: {
+    arePublic: 'Unlike your signature, a comment shows your name.',
+    underAlias: 'A comment would show your name. To speak under your alias, post an update.',
+  },
   updates: {
     none: 'No updates yet',
     about: 'If you sign, we will tell you when there is one.',

@@ -56,6 +56,10 @@ export const campaigns = {
     none: 'Todos los nombres son privados',
     about: 'Aquí solo aparece quien eligió mostrar su nombre.',
   },
+  comments: {
+    arePublic: 'A diferencia de tu firma, un comentario muestra tu nombre.',
+    underAlias: 'Un comentario mostraría tu nombre. Para hablar con tu alias, publica una novedad.',
+  },
   updates: {
     none: 'Aún no hay novedades',
     about: 'Si firmas, te avisamos cuando las haya.',

@@ -4,10 +4,10 @@ import { CampaignMenu } from '@/components/campaigns/CampaignMenu';
 import { CampaignCover } from '@/components/campaigns/CampaignParts';
 import { CampaignCause, CampaignSummary } from '@/components/campaigns/CampaignSummary';
 import { NamesTab, UpdatesTab } from '@/components/campaigns/CampaignTabs';
+import { CommentBar } from '@/components/campaigns/CommentBar';
 import { CountryShares } from '@/components/campaigns/CountryShares';
 import { OwnerPanel } from '@/components/campaigns/OwnerPanel';
 import { SigningBar } from '@/components/campaigns/SigningBar';
-import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentsSection } from '@/components/comments/CommentsSection';
 import { Stack } from '@/components/ui/Layout';
 import { ReadView } from '@/components/ui/ReadView';
@@ -44,7 +44,7 @@ export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'C
       footer={
         isOpenToAll &&
         (tab === 'comments' ? (
-          <CommentComposer target={target} />
+          <CommentBar campaign={campaign} />
         ) : (
           <SigningBar campaign={campaign} />
         ))

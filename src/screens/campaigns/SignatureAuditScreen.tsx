@@ -86,14 +86,10 @@ function BusiestHours({ hours }: { hours: SigningHour[] }) {
   );
 }
 
-function PastVoiding({
-  id,
-  count,
-  isUndone,
-  from,
-  until,
-  oldestAccount,
-}: SignatureAudit['voidings'][number]) {
+function PastVoiding(voiding: SignatureAudit['voidings'][number]) {
+  const { id, count, from, until, oldestAccount } = voiding;
+  // An undo that was cut off leaves some voided, and can be run again.
+  const isUndone = voiding.isUndone && count === 0;
   const { t } = useTranslation();
   const format = useFormat();
   const undo = useCall('undoVoiding', { refresh: AFTER_DECISION, timeout: 30 * MINUTE });

@@ -98,6 +98,7 @@ describe('starting', () => {
     ];
     expect(await statuses()).toEqual([404, 404]);
     await judge(id, 'approve');
+    await judge(await pendingCampaign(owner, { coverId }), 'reject');
     expect(await statuses()).toEqual([200, 200]);
     await judge(id, 'takeDown');
     expect(await statuses()).toEqual([404, 404]);

@@ -190,6 +190,13 @@ describe("a signer's own choices", () => {
     expect(await namesOf(campaignId)).toEqual([]);
   });
 
+  test('a retry with the name turned off hides it', async () => {
+    const [id, ana, requestId] = [await activeCampaign(), await newMember(), randomUUID()];
+    await sign(id, ana, { requestId, showsName: true });
+    await sign(id, ana, { requestId, showsName: false });
+    expect([await namesOf(id), await everyCount(id)]).toEqual([[], allAt(1)]);
+  });
+
   test('withdrawing removes the count, the name and the notices, and allows signing again', async () => {
     const [owner, ana] = [await newMember(), await newMember()];
     const campaignId = await activeCampaign(owner);
@@ -242,6 +249,19 @@ describe('planted signatures', () => {
     await call('undoVoiding', { voidingId: requestId }, staff);
     expect(await stored(campaignId)).toMatchObject({ status: 'achieved', signatureCount: 101 });
     expect(await namesOf(campaignId)).toEqual(['Cuenta Sembrada']);
+  });
+
+  test('a false "goal reached" is taken back, and what its owner closed never reopens', async () => {
+    const [owner, staff, requestId] = [await newMember(), await newStaff(), randomUUID()];
+    const campaignId = await activeCampaign(owner);
+    await addCrowd(campaignId, 100, () => ({ accountAge: 'hour' }));
+    await call('voidSignatures', { ...recently(campaignId), requestId }, staff);
+    expect(await eventsFor(owner)).toEqual(['approved', 'reopened']);
+    await call('closeCampaign', { campaignId }, owner);
+    await call('undoVoiding', { voidingId: requestId }, staff);
+    expect(await eventsFor(owner)).toEqual(['approved', 'closed', 'achieved']);
+    await call('voidSignatures', { ...recently(campaignId), requestId: randomUUID() }, staff);
+    expect((await stored(campaignId)).status).toBe('closed');
   });
 
   test('past its deadline, a campaign that falls under its goal is closed', async () => {
