@@ -19,6 +19,7 @@ export type ServicesReason =
   | 'birthDayImpossible'
   | 'tooManyAttachments'
   | 'tooManyRequests'
+  | 'requestAlreadySent'
   | 'requestCannotMove'
   | 'requestCannotBeCancelled'
   | 'requestTakesNoAnswer';

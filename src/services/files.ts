@@ -26,7 +26,7 @@ const parseJson = (bytes: Uint8Array): unknown => JSON.parse(new TextDecoder().d
 
 // XMLHttpRequest, because fetch reports no upload progress.
 function exchange(path: string, { headers = {}, bytes, onProgress, signal }: Transfer) {
-  return new Promise<XMLHttpRequest>((resolve) => {
+  return new Promise<XMLHttpRequest>((resolve, reject) => {
     const request = new XMLHttpRequest();
     let stall: ReturnType<typeof setTimeout> | undefined;
     const noteMovement = () => {
@@ -41,6 +41,8 @@ function exchange(path: string, { headers = {}, bytes, onProgress, signal }: Tra
       noteMovement();
       onProgress?.(total > 0 ? loaded / total : 0);
     };
+    // React Native keeps the status 200 when the body is cut.
+    request.onerror = () => reject(new Error('No reply'));
     request.onloadend = () => {
       clearTimeout(stall);
       resolve(request);

@@ -47,7 +47,7 @@ export function ServiceForm({ type }: { type: ServiceType }) {
         fileIds: typed.attachments.map(({ id }) => id),
       }),
   });
-  const submit = useSubmitRequest(form.discardDraft);
+  const submit = useSubmitRequest(form);
 
   const { attachments } = form.values;
   const changeAttachments = (change: (files: UploadedFile[]) => UploadedFile[]) =>

@@ -1,7 +1,7 @@
-import { use, type PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { use, useRef, type PropsWithChildren } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { GUTTER, RADIUS, TOUCH_TARGET } from '@/constants/layout';
+import { COLUMN_WIDTH, GUTTER, RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import { makeStyles, useColors } from '@/context/theme';
 import { Icon, type IconName } from './Icon';
 import { Ground } from './IconButton';
@@ -63,8 +63,16 @@ export function Chips<Value>({
   children,
 }: PropsWithChildren<Picking<Value>>) {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  // A link can choose a chip that lies past the edge.
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hidden = layout.x + layout.width + 3 * GUTTER - Math.min(width, COLUMN_WIDTH);
+    if (hidden > 0) strip.current?.scrollTo({ x: hidden, animated: false });
+  }
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -73,12 +81,16 @@ export function Chips<Value>({
     >
       <Row role="radiogroup">
         {options.map((option) => (
-          <Chip
+          <View
             key={String(option.value)}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+            onLayout={(event) => option.value === value && reveal(event)}
+          >
+            <Chip
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
       </Row>
       {children}

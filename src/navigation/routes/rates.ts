@@ -4,5 +4,10 @@ import type { Routes } from '../route';
 export type RatesParams = { Exchange: undefined };
 
 export const ratesRoutes: Routes<RatesParams> = {
-  Exchange: { screen: () => ExchangeScreen, path: 'exchange' },
+  // On iOS, a drag across the chart would otherwise go back.
+  Exchange: {
+    screen: () => ExchangeScreen,
+    path: 'exchange',
+    options: { fullScreenGestureEnabled: false },
+  },
 };

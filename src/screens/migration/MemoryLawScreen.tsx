@@ -18,6 +18,7 @@ import { ProgressBar } from '@/components/ui/Progress';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useStepBack } from '@/hooks/useStepBack';
 import { useMemoryAnswers } from '@/state/memoryLaw';
 
 export function MemoryLawScreen() {
@@ -33,6 +34,8 @@ export function MemoryLawScreen() {
     setPicked(given[position]?.[1]);
     useMemoryAnswers.setState({ given: given.slice(0, position) });
   }
+
+  useStepBack(given.length > 0, () => goBackTo(given.length - 1));
 
   function goOn() {
     if (question && picked) useMemoryAnswers.setState({ given: [...given, [question, picked]] });

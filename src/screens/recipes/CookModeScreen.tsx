@@ -21,6 +21,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FONT } from '@/constants/typography';
 import { useRecipeWording } from '@/hooks/recipes/useRecipeWording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/navigation/route';
 import { toast } from '@/services/feedback';
 import { finishCooking, setProgress, useProgress, useTimers } from '@/state/cooking';
@@ -43,6 +44,7 @@ function Cooking({ recipe }: { recipe: Recipe }) {
   const timers = useTimers(recipe);
   const otherTimers = timers.filter((entry) => entry.step !== step);
   const current = recipe.steps[step];
+  useAnnouncement(current?.text[language]);
   const isLast = step >= recipe.steps.length - 1;
 
   function goTo(next: number) {

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSubmitRequest } from '@/hooks/services/useSubmitRequest';
 import { useForm } from '@/hooks/useForm';
+import { useStepBack } from '@/hooks/useStepBack';
 import { toast } from '@/services/feedback';
 
 const BLANK: Record<keyof RecordsForm, string> = {
@@ -42,12 +43,14 @@ export function RecordsRequestScreen() {
     onSubmit: (formData, { requestId }): unknown =>
       submit.run({ requestId, content: { type: 'records', formData }, fileIds: [] }),
   });
-  const submit = useSubmitRequest(form.discardDraft);
+  const submit = useSubmitRequest(form);
 
   function goTo(next: number) {
     setPosition(next);
     scroll.current?.scrollTo({ y: 0, animated: false });
   }
+
+  useStepBack(position > 0, () => goTo(position - 1));
 
   async function advance() {
     if (await form.passes(fields)) goTo(position + 1);

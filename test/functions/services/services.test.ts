@@ -59,6 +59,15 @@ describe('submitRequest', () => {
     expect(await canOpen(wrongFile)).toBe(false);
   });
 
+  it('never drops a form that is sent again once the request has moved on', async () => {
+    const requestId = await submit(owner);
+    await call('cancelRequest', { requestId }, owner);
+    const content = { type: 'insurance', formData: { ...insuranceForm, householdSize: '4' } };
+    expect(await outcome(call('submitRequest', { requestId, content, fileIds: [] }, owner))).toBe(
+      'requestAlreadySent',
+    );
+  });
+
   it('tracks a records request like any other', async () => {
     const requestId = await submit(owner, { type: 'records', formData: recordsValues });
     expect(await stored(requestId)).toMatchObject({
