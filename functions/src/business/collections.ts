@@ -11,5 +11,5 @@ export const qrStats = collection<QrStats>('qrStats');
 export const qrScans = collection<QrScan & { expireAt: Timestamp }>('qrScans');
 export const businessPages = collection<BusinessPage>('businessPages');
 
-/** One document an address, which is what makes it unique. One with no owner is barred for good. */
-export const pageSlugs = collection<{ ownerId: string | null }>('pageSlugs');
+/** One document an address, which is what makes it unique. */
+export const pageSlugs = collection<{ ownerId: string }>('pageSlugs');

@@ -15,7 +15,6 @@ async function readCode(transaction: Transaction, shortCode: string) {
 
 async function readPage(transaction: Transaction, slug: string) {
   const { ownerId } = dataOrRefuse(await transaction.get(pageSlugs.doc(slug)));
-  if (!ownerId) throw new Refusal('notFound');
   const snapshot = await transaction.get(businessPages.doc(ownerId));
   const { name, block, published, logoId } = dataOrRefuse(snapshot);
   const publicLogoId = published ? logoId : null;

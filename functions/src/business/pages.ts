@@ -2,14 +2,16 @@ import { Refusal } from '@domain/api/problem';
 import { formerSlugsAfter } from '@domain/business/page';
 import { slugAlternatives } from '@domain/business/slug';
 import { claimFile, deleteFile, setFilePublic } from '../files/claims';
+import { moderationLog } from '../moderation/log';
 import { callable } from '../platform/callable';
 import { dataOrRefuse, db } from '../platform/firebase';
 import { businessPages, pageSlugs } from './collections';
+import { isSlugFree, retireSlug } from './slugs';
 
 export const checkSlug = callable('checkSlug', async ({ slug }, { uid }) => {
-  const candidates = [slug, ...slugAlternatives(slug)].map((name) => pageSlugs.doc(name));
-  const holders = await db.getAll(...candidates);
-  const free = holders.find((holder) => !holder.exists || holder.get('ownerId') === uid)?.id;
+  const candidates = [slug, ...slugAlternatives(slug)];
+  const areFree = await Promise.all(candidates.map((name) => isSlugFree(db, name, uid)));
+  const free = candidates[areFree.indexOf(true)];
   return free === slug
     ? { isFree: true, alternative: null }
     : { isFree: false, alternative: free ?? null };
@@ -18,9 +20,9 @@ export const checkSlug = callable('checkSlug', async ({ slug }, { uid }) => {
 export const saveBusinessPage = callable('saveBusinessPage', (page, { uid, now }) =>
   db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(businessPages.doc(uid))).data();
-    const holder = (await transaction.get(pageSlugs.doc(page.slug))).data();
+    const isFree = await isSlugFree(transaction, page.slug, uid);
     if (stored?.block) throw new Refusal('disabledByStaff');
-    if (holder && holder.ownerId !== uid) throw new Refusal('slugTaken', undefined, 'slug');
+    if (!isFree) throw new Refusal('slugTaken', undefined, 'slug');
 
     await claimFile(transaction, page.logoId, { ownerId: uid, purpose: 'logo' });
     setFilePublic(transaction, page.logoId, page.published);
@@ -45,10 +47,14 @@ export function deletePageOf(uid: string): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const page = (await transaction.get(businessPages.doc(uid))).data();
     if (!page) return;
-    for (const slug of [page.slug, ...page.formerSlugs]) {
+    const slugs = [page.slug, ...page.formerSlugs];
+    const decisions = await transaction.get(
+      moderationLog.where('area', '==', 'business').where('targetId', 'in', slugs),
+    );
+    decisions.forEach(({ ref }) => transaction.update(ref, { targetId: '', subject: '' }));
+    for (const slug of slugs) {
       // Or else deleting a disabled page and making it again would bring its links back to life.
-      if (page.block) transaction.set(pageSlugs.doc(slug), { ownerId: null });
-      else transaction.delete(pageSlugs.doc(slug));
+      retireSlug(transaction, slug, page.block ? null : uid);
     }
     deleteFile(transaction, page.logoId);
     transaction.delete(businessPages.doc(uid));

@@ -1,7 +1,10 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { DAY } from '@domain/common/time';
 import { PICTURE_SIZES, STORY_LIFETIME } from '@domain/news/story';
+import { comments } from '../comments/store';
 import { deleteCommentsOn } from '../comments/writing';
 import { db } from '../platform/firebase';
-import { deleteAll, pagesOf } from '../platform/paging';
+import { deleteAll, pagesOf, sizeOf } from '../platform/paging';
 import { reactions, storedPicture, stories, storyIndex } from './collections';
 
 const STORIES_AT_ONCE = 50;
@@ -17,15 +20,24 @@ export async function expireStories(now: number): Promise<void> {
 }
 
 async function expire(newsId: string): Promise<void> {
+  const flagged = comments.where('targetId', '==', newsId).where('status', '==', 'flagged');
+  if ((await sizeOf(flagged)) > 0) return;
   // The story goes after its reactions, so that the next run finishes what a crash leaves.
   await deleteAll(reactions.where('newsId', '==', newsId));
   const isGone = await db.runTransaction(async (transaction) => {
     const story = await transaction.get(stories.doc(newsId));
     if (story.data()?.commentCount !== 0) return false;
-    transaction.delete(story.ref).delete(storyIndex.doc(newsId));
+    transaction.delete(story.ref);
+    // An undated story may still be in its feed. This keeps it from coming back as new.
+    transaction.update(storyIndex.doc(newsId), {
+      sourceId: '',
+      imageUrl: null,
+      terms: [],
+      expireAt: Timestamp.fromMillis(Date.now() + 365 * DAY),
+    });
     for (const size of PICTURE_SIZES) transaction.delete(storedPicture(newsId, size));
     return true;
   });
-  // Hidden and removed comments are not counted, so some may be left.
+  // Removed comments are not counted, so some may be left.
   if (isGone) await deleteCommentsOn({ targetType: 'news', targetId: newsId });
 }

@@ -24,6 +24,8 @@ export function Chart({ kind, points, unit, summary, height = 190 }: Props) {
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const hasFewBars = points.length <= MOST_LABELLED_BARS;
+  // The library keeps room for the Y axis even when it is hidden.
+  const hiddenAxis = hasFewBars ? 22 : 0;
   const chart = {
     data: points,
     xKey: 'label' as const,
@@ -75,29 +77,32 @@ export function Chart({ kind, points, unit, summary, height = 190 }: Props) {
         />
       )}
       {width > 0 && kind === 'bars' && (
-        <BarChart
-          {...chart}
-          interaction="tap"
-          labelStrategy={hasFewBars ? 'show' : 'auto'}
-          showValuesOnTopOfBars={hasFewBars}
-          showYAxisLabels={!hasFewBars}
-          showHorizontalGridLines={!hasFewBars}
-          yDomain={{
-            min: 0,
-            max: Math.max(4, ...points.map(({ value }) => (value ?? 0) * 1.1)),
-            nice: true,
-          }}
-          renderBar={({ bar: { x, y, width: barWidth, height: barHeight, dataIndex } }) => (
-            <Rect
-              x={x}
-              y={y}
-              width={barWidth}
-              height={barHeight}
-              rx={Math.min(6, barWidth / 3)}
-              fill={dataIndex === points.length - 1 ? colors.accent : colors.brand}
-            />
-          )}
-        />
+        <View style={{ marginLeft: -hiddenAxis }}>
+          <BarChart
+            {...chart}
+            interaction="tap"
+            width={width + hiddenAxis}
+            labelStrategy={hasFewBars ? 'show' : 'auto'}
+            showValuesOnTopOfBars={hasFewBars}
+            showYAxisLabels={!hasFewBars}
+            showHorizontalGridLines={!hasFewBars}
+            yDomain={{
+              min: 0,
+              max: Math.max(4, ...points.map(({ value }) => (value ?? 0) * 1.1)),
+              nice: true,
+            }}
+            renderBar={({ bar: { x, y, width: barWidth, height: barHeight, dataIndex } }) => (
+              <Rect
+                x={x}
+                y={y}
+                width={barWidth}
+                height={barHeight}
+                rx={Math.min(6, barWidth / 3)}
+                fill={dataIndex === points.length - 1 ? colors.accent : colors.brand}
+              />
+            )}
+          />
+        </View>
       )}
     </View>
   );

@@ -41,7 +41,8 @@ export function useQrStats(id: string) {
   const read = useRead({
     enabled,
     key: ['qrStats', id],
-    keep: 'private',
+    // Not on disk, where they would outlast Pro.
+    keep: 'secret',
     freshFor: 0,
     pollEvery: 15 * SECOND,
     load: () => readDoc<QrStats>(`qrStats/${id}`),

@@ -162,13 +162,14 @@ describe('business pages', () => {
     expect(await outcome(makePage(owners[0], { slug: 'Admin' }))).toBe('slugReserved');
   });
 
-  test('an old address leads to the new one until the page is deleted', async () => {
+  test('an old address leads to the new one and stays its owner’s after a deletion', async () => {
     const [owner, other] = [await newPro(), await newPro()];
     const [old, current] = [await makePage(owner), await makePage(owner)];
     expect((await visit(old)).headers.get('location')).toBe(publicUrl(`negocio/${current}`));
     expect(await outcome(makePage(other, { slug: old }))).toBe('slugTaken');
     await call('deleteBusinessPage', {}, owner);
-    expect(await outcome(makePage(other, { slug: old }))).toBe('accepted');
+    expect(await outcome(makePage(other, { slug: old }))).toBe('slugTaken');
+    expect(await outcome(makePage(owner, { slug: old }))).toBe('accepted');
   });
 });
 

@@ -82,16 +82,15 @@ it('expires old stories with no comments, and all that hangs from them', async (
   await storedPicture(silent, 'small').set({ version: 'v', bytes: null, madeAt: 0 });
   const hidden = await comments.add({ targetType: 'news', targetId: silent, status: 'flagged' });
   await runJob('expireNews');
+  expect((await stories.doc(silent).get()).exists).toBe(true);
+  await hidden.update({ status: 'removed' });
+  await runJob('expireNews');
+  expect((await storyIndex.doc(silent).get()).data()).toMatchObject({ terms: [], imageUrl: null });
   const exist = (references) =>
     Promise.all(references.map(async (reference) => (await reference.get()).exists));
   expect(await exist([stories.doc(discussed), stories.doc(recent)])).toEqual([true, true]);
-  expect(
-    await exist([
-      hidden,
-      stories.doc(silent),
-      storyIndex.doc(silent),
-      storedPicture(silent, 'small'),
-    ]),
-  ).not.toContain(true);
+  expect(await exist([hidden, stories.doc(silent), storedPicture(silent, 'small')])).not.toContain(
+    true,
+  );
   expect(await reactionsTo(silent)).toBe(0);
 });
