@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { openLink } from '@/services/links';
 
 const TOLL_FREE_NUMBER = /(1-8\d\d-\d{3}-\d{4})/;
+const UNBROKEN_HYPHEN = '\u2011';
 
 /** A sentence whose phone numbers can be tapped. */
 function withCalls(sentence: string) {
@@ -18,7 +19,7 @@ function withCalls(sentence: string) {
         style={styles.number}
         onPress={() => openLink(`tel:+${part}`)}
       >
-        {part}
+        {part.replaceAll('-', UNBROKEN_HYPHEN)}
       </Text>
     ),
   );
