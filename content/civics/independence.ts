@@ -93,14 +93,14 @@ export const INDEPENDENCE = section('independence', [
   },
   {
     in2008: 64,
-    ask: 'Which three were among the 13 original states? | ¿Qué tres estuvieron entre los 13 estados originales?',
+    ask: 'Which three were among the 13 original states? | ¿Cuáles son tres de los 13 estados originales?',
     right: 'New York, Virginia, Georgia | Nueva York, Virginia, Georgia',
     wrong: ['Florida, Texas, California', 'Ohio, Kentucky, Tennessee', 'Maine, Vermont, Illinois'],
     why: 'New Jersey, Pennsylvania and Massachusetts are among the others. | Entre los demás están Nueva Jersey, Pensilvania y Massachusetts.',
   },
   {
     in2025: 81,
-    ask: 'Which five were among the 13 original states? | ¿Qué cinco estuvieron entre los 13 estados originales?',
+    ask: 'Which five were among the 13 original states? | ¿Cuáles son cinco de los 13 estados originales?',
     right:
       'New York, Virginia, Georgia, Delaware, Maryland | Nueva York, Virginia, Georgia, Delaware, Maryland',
     wrong: [

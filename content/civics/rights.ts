@@ -125,7 +125,7 @@ export const RIGHTS = section('rights', [
   {
     in2008: 55,
     in2025: 69,
-    ask: 'Which two are ways to take part in civic life? | ¿Cuáles son dos formas de participar en la vida cívica?',
+    ask: 'Which two are ways for Americans to take part in civic life? | ¿Cuáles son dos formas en que los estadounidenses participan en la vida cívica?',
     right: 'Voting and joining a civic group | Votar y unirse a un grupo cívico',
     wrong: [
       'Shopping and saving money | Comprar y ahorrar',
@@ -136,7 +136,7 @@ export const RIGHTS = section('rights', [
   },
   {
     in2025: 70,
-    ask: 'Which of these is a way to serve the country? | ¿Cuál de estas es una forma de servir al país?',
+    ask: 'Which of these is a way for Americans to serve the country? | ¿Cuál de estas es una forma en que los estadounidenses sirven al país?',
     right: 'Serving in the military | Servir en las fuerzas armadas',
     wrong: [
       'Opening a savings account | Abrir una cuenta de ahorros',

@@ -132,8 +132,8 @@ export const SOUTH = [
       phone: { number: '901-528-5883', from: 'oldList' },
       page: 'memphis-immigration-court',
       note: {
-        es: 'También lleva la sala de Louisville. Otra lista la sitúa en Lower Level, Suite G-10. Guíate por tu citación.',
-        en: 'It also runs the Louisville hearing location. Another list puts it at Lower Level, Suite G-10. Go by your notice.',
+        es: 'Otra lista sitúa la corte de Memphis en Lower Level, Suite G-10. Guíate por tu citación. Esta corte también lleva la sala de Louisville.',
+        en: 'Another list puts the Memphis court at Lower Level, Suite G-10. Go by your notice. This court also runs the Louisville hearing location.',
       },
     },
   ]),

@@ -22,7 +22,7 @@ export const WORDING: Localized<Wording> = {
       'No lo sé: no tengo una guía sobre eso, y no voy a inventarte una respuesta. Prueba con otras palabras o con una de estas preguntas.',
     unconfirmed:
       'No pudimos confirmar estos datos en un texto oficial. Compruébalos antes de actuar.',
-    asOf: (day) => `Información al ${day}.`,
+    asOf: (day) => `Información al ${day}. Las fuentes pueden ser de meses antes.`,
     disclaimer: 'Esto es orientación general, no es asesoría legal.',
   },
   en: {
@@ -41,7 +41,7 @@ export const WORDING: Localized<Wording> = {
     unknown:
       'I don’t know: I have no guide on that, and I won’t make up an answer. Try other words or one of these questions.',
     unconfirmed: 'We could not confirm these facts in an official text. Check them before you act.',
-    asOf: (day) => `Information as of ${day}.`,
+    asOf: (day) => `Information as of ${day}. Its sources may be months older.`,
     disclaimer: 'This is general guidance, not legal advice (no es asesoría legal).',
   },
 };

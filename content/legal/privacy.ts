@@ -16,7 +16,7 @@ export const privacy: Localized<LegalPage> = {
       {
         heading: 'Tu cuenta',
         paragraphs: [
-          'Guardamos tu correo, tu país, la fecha en que entraste, tu plan y los avisos que elegiste. Ningún otro miembro los ve, tampoco los moderadores.',
+          'Guardamos tu correo, tu país, la fecha en que entraste, tu plan y los avisos que elegiste. Ningún otro miembro los ve. Si propones una campaña, los moderadores ven el año en que entraste y cuántas campañas te han aprobado o rechazado.',
           'Son públicos tu nombre visible, tu foto y tu biografía, junto con tus comentarios y publicaciones. Puedes usar un apodo. A las fotos de perfil, portadas y logos les quitamos la ubicación y los demás datos ocultos.',
           'Del código para entrar guardamos solo una huella, y vale por 10 minutos. Si entras con Google o Apple, nos dan tu correo, un identificador y el nombre y la foto que compartas con ellos, y saben que usas Orillas.',
         ],
@@ -83,8 +83,8 @@ export const privacy: Localized<LegalPage> = {
         heading: 'Si eliminas tu cuenta',
         paragraphs: [
           'Hazlo desde Perfil, en Privacidad y seguridad. Si ya no tienes la app, escríbenos desde el correo de tu cuenta.',
-          'Se borran tu correo, tu perfil, tus fotos y archivos, borradores, campañas sin publicar, reacciones, seguimientos, casos, solicitudes, conversaciones, avisos, códigos QR y páginas de negocio.',
-          'Tus firmas siguen contando, como «Anónimo», con su país y su fecha y sin enlace contigo. Tus publicaciones, comentarios y campañas se quedan sin autor; su texto no cambia, aunque hayas escrito tu nombre en él.',
+          'Se borran tu correo, tu perfil, tus fotos y archivos, borradores, campañas sin publicar, reacciones, seguimientos, casos, solicitudes, conversaciones, avisos, códigos QR y páginas de negocio. Si un moderador decidió sobre una campaña, una publicación o un comentario tuyo, su título o su texto se queda en el registro de moderación, aunque lo hayas borrado.',
+          'Tus firmas siguen contando, como «Anónimo», con su país, su fecha, su hora aproximada y la antigüedad que tenía tu cuenta, y sin enlace contigo. Tus publicaciones, comentarios y campañas se quedan sin autor; su texto no cambia, aunque hayas escrito tu nombre en él.',
           'Si compraste Pro, el registro de la compra se queda, separado de tu cuenta, para que puedas restaurarla en otra.',
         ],
       },
@@ -110,7 +110,7 @@ export const privacy: Localized<LegalPage> = {
       {
         heading: 'Your account',
         paragraphs: [
-          'We keep your email, your country, the date you joined, your plan and the notices you chose. No other member sees them, moderators included.',
+          'We keep your email, your country, the date you joined, your plan and the notices you chose. No other member sees them. If you propose a campaign, moderators see the year you joined and how many of your campaigns were approved or rejected.',
           'Your display name, photo and bio are public, along with your comments and posts. You may use a nickname. We strip the location and other hidden data from profile photos, covers and logos.',
           'We keep only a hash of the sign-in code, and it lasts 10 minutes. If you sign in with Google or Apple, they give us your email, an identifier and the name and photo that you share through them, and they know that you use Orillas.',
         ],
@@ -177,8 +177,8 @@ export const privacy: Localized<LegalPage> = {
         heading: 'If you delete your account',
         paragraphs: [
           "Do it from Profile, under Privacy and security. If you no longer have the app, write to us from your account's address.",
-          'Your email, profile, photos and files, drafts, unpublished campaigns, reactions, follows, cases, requests, conversations, notices, QR codes and business pages are erased.',
-          'Your signatures still count, as “Anónimo”, with their country and date and no link to you. Your posts, comments and campaigns stay with no author; their text does not change, even if you wrote your name in it.',
+          'Your email, profile, photos and files, drafts, unpublished campaigns, reactions, follows, cases, requests, conversations, notices, QR codes and business pages are erased. If a moderator decided on a campaign, post or comment of yours, its title or text stays in the moderation log, even if you deleted it.',
+          'Your signatures still count, as “Anónimo”, with their country, date, approximate hour and the age that your account then had, and no link to you. Your posts, comments and campaigns stay with no author; their text does not change, even if you wrote your name in it.',
           'If you bought Pro, the record of the purchase stays, detached from your account, so that you can restore it on another.',
         ],
       },

@@ -11,19 +11,19 @@ export const MEMORY_SOURCES = {
 
 export const MEMORY_NOTES = {
   closed: {
-    es: 'El plazo cerró el 22 de octubre de 2025. Solo pueden seguir quienes ya habían presentado la solicitud o pedido cita.',
-    en: 'The deadline passed on October 22, 2025. Only people who had already applied or asked for an appointment may go on.',
+    es: 'El plazo cerró el 22 de octubre de 2025. Solo pueden seguir quienes ya habían presentado la solicitud, o pidieron cita a tiempo y tienen el comprobante.',
+    en: 'The deadline passed on October 22, 2025. Only people who had already applied, or asked for an appointment in time and hold the receipt, may go on.',
   },
   caution: {
     es: 'El 10 de septiembre de 2026 el Tribunal Supremo suspendió de forma provisional el voto exterior de unas 163.000 personas nacionalizadas por la presunción de exilio de la Instrucción, y lo mantuvo en octubre. No se conoce una sentencia final, ni que se haya anulado la Instrucción o alguna nacionalidad.',
     en: "On September 10, 2026 Spain's Supreme Court provisionally suspended the overseas vote of some 163,000 people nationalized through the Instruction's presumption of exile, and it kept that in October. No final ruling is known, nor any annulment of the Instruction or of anyone's nationality.",
   },
   strongestCaution: {
-    es: 'La vía de un abuelo que salió antes de 1936 depende por entero de esa Instrucción: habla con un abogado antes de tomar decisiones.',
-    en: 'The route through a grandparent who left before 1936 rests wholly on that Instruction: talk to a lawyer before you make decisions.',
+    es: 'La vía de un abuelo que salió antes del 18 de julio de 1936 depende por entero de esa Instrucción: habla con un abogado antes de tomar decisiones.',
+    en: 'The route through a grandparent who left before July 18, 1936 rests wholly on that Instruction: talk to a lawyer before you make decisions.',
   },
   missingPapers: {
-    es: 'La lista que manda es la de tu consulado. Si te piden un papel que falta, tienes 30 días naturales para entregarlo.',
+    es: 'La lista que vale es la de tu consulado. Si te piden un papel que falta, tienes 30 días naturales para entregarlo.',
     en: "Your consulate's list is the one that counts. If it asks for a missing paper, you have 30 calendar days to hand it in.",
   },
 } satisfies Record<string, Localized>;

@@ -14,8 +14,8 @@ const asOf = '2027-01-07';
 export const SERVICE_ADVISORIES: Partial<Record<ServiceType, Advisory>> = {
   insurance: {
     text: {
-      es: 'La inscripción de HealthCare.gov para 2027 va del 1 de noviembre de 2026 al 15 de enero de 2027, y esta solicitud no te inscribe. Desde 2027 el subsidio es solo para ciudadanos, residentes, «entrantes» cubanos o haitianos y migrantes de los Pactos de Libre Asociación. No podemos asegurar que cuentes como entrante.',
-      en: 'HealthCare.gov enrollment for 2027 runs from November 1, 2026 to January 15, 2027, and this request does not enroll you. From 2027 subsidies are only for citizens, residents, Cuban or Haitian entrants and Compact migrants. We cannot promise that you count as an entrant.',
+      es: 'La inscripción de HealthCare.gov para 2027 va del 1 de noviembre de 2026 al 15 de enero de 2027, y esta solicitud no te inscribe. Confirma el cierre: depende de un fallo que está en apelación. Desde 2027 el subsidio es solo para ciudadanos, residentes, «entrantes» cubanos o haitianos y migrantes de los Pactos de Libre Asociación. No podemos asegurar que cuentes como entrante.',
+      en: 'HealthCare.gov enrollment for 2027 runs from November 1, 2026 to January 15, 2027, and this request does not enroll you. Confirm the closing date: it rests on a ruling that is on appeal. From 2027 subsidies are only for citizens, residents, Cuban or Haitian entrants and Compact migrants. We cannot promise that you count as an entrant.',
     },
     sourceName: { es: 'Fechas en HealthCare.gov', en: 'Dates at HealthCare.gov' },
     source: { url: 'https://www.healthcare.gov/quick-guide/dates-and-deadlines/', asOf },

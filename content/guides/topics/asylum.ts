@@ -14,10 +14,10 @@ export const asylum: Topic = {
       es: {
         question: '¿Cuánto tiempo tengo para pedir asilo?',
         answer:
-          'El asilo se pide con el formulario I-589 dentro de un año desde tu última llegada a Estados Unidos. Las excepciones son pocas.',
+          'El asilo se pide con el formulario I-589 en un plazo máximo de un año desde tu última llegada a Estados Unidos. Las excepciones son pocas.',
         steps: [
           'Cuenta el año desde el día de tu última entrada.',
-          'Presenta el I-589 y paga los $100.',
+          'Presentar el I-589 cuesta $100. Después hay una tarifa anual de $105: si sigue sin pagar tras un aviso de 30 días, USCIS rechaza el caso.',
           'Si el año está por cumplirse o ya pasó, busca ayuda legal ahora.',
         ],
       },
@@ -27,7 +27,7 @@ export const asylum: Topic = {
           'You apply for asylum on Form I-589 within one year of your last arrival in the United States. The exceptions are narrow.',
         steps: [
           'Count the year from the day of your last entry.',
-          'File the I-589 and pay the $100.',
+          'Filing the I-589 costs $100. A yearly fee of $105 follows: if it is unpaid after a 30-day notice, USCIS rejects the case.',
           'If the year is nearly up or has passed, get legal help now.',
         ],
       },
@@ -42,7 +42,7 @@ export const asylum: Topic = {
         answer:
           'Pedir asilo cuesta $100 al presentar el I-589, y después una tarifa anual que es de $105 desde el 16 de octubre de 2026. No hay exención de pago.',
         steps: [
-          'Atiende el aviso de la tarifa anual: si no pagas en sus 30 días, USCIS rechaza el caso.',
+          'Atiende el aviso de la tarifa anual: si no pagas en el plazo de 30 días, USCIS rechaza el caso.',
           'El primer permiso de trabajo se paga aparte: $570.',
         ],
       },

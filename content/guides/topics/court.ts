@@ -18,7 +18,7 @@ export const court: Topic = {
           'Tu próxima audiencia, el juez y las decisiones salen en ACIS, el sistema de la corte, con tu número A y tu nacionalidad. También puedes llamar al 1-800-898-7180.',
         steps: [
           'Abre ACIS y escribe los 9 dígitos de tu número A.',
-          'Compara con tus avisos: mandan los papeles de la corte.',
+          'Compara con tus avisos: si no coinciden, guíate por los papeles de la corte.',
           'Revísalo a menudo. Faltar a una audiencia puede traer una orden de deportación.',
         ],
       },
@@ -69,7 +69,7 @@ export const court: Topic = {
       es: {
         question: 'Me mudé, ¿a quién tengo que avisar?',
         answer:
-          'Avisa tu nueva dirección a USCIS en 10 días. Si tienes un caso en la corte, avísale por separado en 5 días hábiles: un aviso no sirve por el otro.',
+          'Tienes 10 días para dar tu nueva dirección a USCIS. Si tienes un caso en la corte, tienes solo 5 días hábiles para avisarle por separado: un aviso no sustituye al otro.',
         steps: [
           'Para USCIS, usa el AR-11.',
           'Para la corte, presenta un EOIR-33 por cada persona.',
@@ -96,11 +96,11 @@ export const court: Topic = {
       es: {
         question: '¿Cómo cambio mi dirección en la corte?',
         answer:
-          'A la corte se le avisa con el formulario EOIR-33 dentro de 5 días hábiles. Avisar a USCIS no cambia tu dirección en la corte.',
+          'A la corte se le avisa con el formulario EOIR-33 en un plazo máximo de 5 días hábiles. Avisar a USCIS no cambia tu dirección en la corte.',
         steps: [
           'Presenta un EOIR-33 por cada persona de la familia.',
           'Manda una copia al DHS.',
-          'Avisa aparte a USCIS, con el AR-11, en 10 días.',
+          'Avisa aparte a USCIS, con el AR-11, en un plazo máximo de 10 días.',
         ],
       },
       en: {
@@ -125,7 +125,7 @@ export const court: Topic = {
           'El número A identifica tu caso en la corte y se escribe con 9 dígitos. Si el tuyo tiene 8, ponle un 0 delante.',
         steps: [
           'Búscalo en tus papeles de inmigración: es una A seguida de números.',
-          'En las tarjetas puede salir como «USCIS#», aunque no lo hemos confirmado.',
+          'En las tarjetas puede salir como «USCIS#», y los números antiguos pueden tener 7 dígitos; no lo hemos confirmado. Si el tuyo tiene 7, pregunta en la corte.',
           'Compártelo solo con quien lleve tu caso.',
         ],
       },
@@ -135,7 +135,7 @@ export const court: Topic = {
           'The A-number identifies your court case and is entered as 9 digits. If yours has 8, put a 0 in front.',
         steps: [
           'Look on your immigration papers for an A followed by numbers.',
-          'Cards may label it “USCIS#”, though we have not confirmed that.',
+          'Cards may label it “USCIS#”, and old numbers may have 7 digits; we have not confirmed either. If yours has 7, ask the court.',
           'Share it only with whoever handles your case.',
         ],
       },

@@ -210,7 +210,7 @@ export const dignity: Topic = {
       es: {
         question: '¿Qué trae la Ley Dignidad sobre dreamers, E-Verify y asilo?',
         answer:
-          'El proyecto incluye un Dream Act, E-Verify y cambios al asilo. No es una ley, así que nada de eso está en vigor. No tenemos el detalle de esas partes.',
+          'El proyecto incluye un Dream Act, E-Verify y cambios al asilo. No es una ley, así que no cambia las reglas actuales sobre esos temas. No tenemos el detalle de esas partes.',
         steps: [
           'Lee cada parte en el texto oficial.',
           'Si tienes un asilo pendiente, sigue con él.',
@@ -219,7 +219,7 @@ export const dignity: Topic = {
       en: {
         question: 'What does the Dignity Act hold on Dreamers, E-Verify and asylum?',
         answer:
-          'The bill includes a Dream Act, E-Verify and asylum changes. It is not a law, so none of that is in force. We do not have the detail of those parts.',
+          'The bill includes a Dream Act, E-Verify and asylum changes. It is not a law, so it does not change the present rules on those subjects. We do not have the detail of those parts.',
         steps: [
           'Read each part in the official text.',
           'If you have an asylum case pending, keep it up.',

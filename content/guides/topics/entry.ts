@@ -17,7 +17,7 @@ export const entry: Topic = {
           'Desde el 9 de junio de 2025 están suspendidas las visas de inmigrante y las B (visita), F, M y J para cubanos que están fuera de Estados Unidos y no tenían visa (Proclamación 10949). Este veto de entrada seguía vigente en noviembre de 2026.',
         steps: [
           'Desde el 1 de enero de 2026 alcanza también a cónyuges, hijos y padres de ciudadanos.',
-          'Quedan fuera los residentes y quienes tienen doble nacionalidad y usan el pasaporte de un país no incluido.',
+          'El veto no se aplica a los residentes ni a quienes tienen doble nacionalidad y usan el pasaporte de un país no incluido.',
           'Revisa la página oficial antes de pagar un trámite o un pasaje.',
         ],
       },
@@ -42,7 +42,7 @@ export const entry: Topic = {
         answer:
           'Desde el 1 de enero de 2026, la suspensión de visas para cubanos alcanza también a los cónyuges, hijos y padres de ciudadanos estadounidenses (Proclamación 10998). Seguía vigente en noviembre de 2026.',
         steps: [
-          'Mira si tu familiar tiene otra nacionalidad: queda fuera quien usa el pasaporte de un país no incluido.',
+          'Mira si tu familiar tiene otra nacionalidad: el veto no se aplica a quien usa el pasaporte de un país no incluido.',
           'Consulta a un abogado antes de iniciar o abandonar una reclamación.',
         ],
       },

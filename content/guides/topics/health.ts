@@ -15,7 +15,7 @@ export const health: Topic = {
       es: {
         question: '¿Hasta cuándo puedo inscribirme en el Obamacare?',
         answer:
-          'La inscripción en HealthCare.gov va del 1 de noviembre de 2026 al 15 de enero de 2027. Si te inscribes en enero, la cobertura empieza el 1 de febrero.',
+          'La inscripción en HealthCare.gov va del 1 de noviembre de 2026 al 15 de enero de 2027. Si te inscribes en enero, a más tardar el día 15, la cobertura empieza el 1 de febrero.',
         steps: [
           'Confirma la fecha en la página oficial: un tribunal anuló el cierre previsto para el 15 de diciembre, y eso está en apelación.',
           'No lo dejes para el último día.',
@@ -24,7 +24,7 @@ export const health: Topic = {
       en: {
         question: 'What is the deadline to enrol in Obamacare?',
         answer:
-          'Enrolment on HealthCare.gov runs from November 1, 2026 to January 15, 2027. If you sign up in January, cover starts on February 1.',
+          'Enrolment on HealthCare.gov runs from November 1, 2026 to January 15, 2027. If you sign up in January, by the 15th, cover starts on February 1.',
         steps: [
           'Confirm the date on the official page: a court voided the planned December 15 close, and that is on appeal.',
           'Do not leave it to the last day.',
@@ -43,7 +43,7 @@ export const health: Topic = {
           'Desde 2027 solo reciben subsidio los ciudadanos, los residentes, los «entrantes cubanos o haitianos» y los migrantes de los Pactos de Libre Asociación. Los créditos ampliados terminaron el 31 de diciembre de 2025.',
         steps: [
           'No des por hecho que cuentas como «entrante»: pide que revisen tus documentos.',
-          'La inscripción cierra el 15 de enero de 2027.',
+          'En HealthCare.gov la inscripción cierra el 15 de enero de 2027. Confirma la fecha: depende de un fallo que está en apelación.',
         ],
       },
       en: {
@@ -52,7 +52,7 @@ export const health: Topic = {
           'From 2027, subsidies go only to citizens, residents, “Cuban/Haitian entrants” and Compact migrants. The enhanced credits ended on December 31, 2025.',
         steps: [
           'Do not assume that you count as an “entrant”: have your documents reviewed.',
-          'Enrolment closes on January 15, 2027.',
+          'Enrolment on HealthCare.gov closes on January 15, 2027. Confirm the date: it rests on a ruling that is on appeal.',
         ],
       },
     },

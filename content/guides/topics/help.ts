@@ -74,7 +74,7 @@ export const help: Topic = {
           'Si hay una orden o un riesgo de deportación, busca ayuda legal gratuita hoy mismo. Solo quien vea tu expediente puede decirte qué opciones y plazos tienes.',
         steps: [
           'Llama a las organizaciones de la lista oficial.',
-          'Comprueba la decisión en ACIS o en el 1-800-898-7180. Mandan los papeles de la corte.',
+          'Comprueba la decisión en ACIS o en el 1-800-898-7180. Si los papeles de la corte dicen otra cosa, guíate por ellos.',
           'Pide copia de tu expediente a la corte.',
         ],
       },
@@ -108,7 +108,7 @@ export const help: Topic = {
       en: {
         question: 'Can expedited removal be used against me if I came on parole?',
         answer:
-          'Get free legal help soon if your parole has ended. Reports say that since August 2026 expedited removal can again be used against some former parolees.',
+          'Get free legal help as soon as you can if your parole has ended. Reports say that since August 2026 expedited removal can again be used against some former parolees.',
         steps: [
           'Ask a lawyer whether it reaches you: it does not apply to everyone.',
           'Keep copies of your parole and of the receipts for your applications.',

@@ -89,7 +89,7 @@ export const naturalization: Topic = {
         answer:
           'Si tu cónyuge es ciudadano, se piden 3 años de residente en vez de 5, y 18 meses de presencia en el país en vez de 30.',
         steps: [
-          'También necesitas 18 años, 3 meses en tu estado y buena conducta moral.',
+          'También debes tener al menos 18 años, llevar 3 meses en tu estado y tener buena conducta moral.',
           'Lee en la página del N-400 las condiciones sobre el matrimonio.',
         ],
       },
@@ -137,7 +137,7 @@ export const naturalization: Topic = {
         answer: 'Para pedir la ciudadanía necesitas llevar 3 meses viviendo en el estado.',
         steps: [
           'Guarda una prueba de la fecha de tu mudanza.',
-          'Avisa tu nueva dirección a USCIS en 10 días.',
+          'Tienes 10 días para dar tu nueva dirección a USCIS.',
         ],
       },
       en: {

@@ -237,7 +237,7 @@ export const records: Topic = {
         answer:
           'Los expedientes de visas y pasaportes los tiene el Departamento de Estado, y se piden en foia.state.gov.',
         steps: [
-          'Cuenta con recibir poco: al parecer, casi todo el expediente de una visa se reserva.',
+          'Cuenta con recibir poco: al parecer, no suelen entregar la mayor parte del expediente de una visa.',
         ],
       },
       en: {

@@ -18,8 +18,8 @@ export const residence: Topic = {
         answer:
           'La Ley de Ajuste Cubano pide ser nativo o ciudadano de Cuba, haber sido admitido o haber recibido parole, llevar un año en Estados Unidos y ser admisible. La decisión es discrecional: cumplir no garantiza la residencia.',
         steps: [
-          'Mira con qué documento entraste: una I-220A no cuenta como parole.',
-          'Cumplido el año, presenta el formulario I-485 junto con el I-693.',
+          'Mira con qué documento entraste. Hasta donde sabemos, una I-220A no cuenta como parole, pero hay pleitos abiertos y se esperaba un fallo cuyo resultado no conocemos.',
+          'Si cumples los requisitos, se pide con el formulario I-485 junto con el I-693. Revisa antes tu caso con un abogado.',
         ],
       },
       en: {
@@ -27,8 +27,8 @@ export const residence: Topic = {
         answer:
           'The Cuban Adjustment Act requires that you are a Cuban native or citizen, were admitted or paroled, have been in the United States for one year and are admissible. It is discretionary: qualifying does not guarantee residence.',
         steps: [
-          'Check which document you entered with: an I-220A is not parole.',
-          'After the year, file Form I-485 together with the I-693.',
+          'Check which document you entered with. As far as we know an I-220A is not parole, but lawsuits continue and a ruling was expected whose outcome we do not know.',
+          'If you meet the requirements, you apply on Form I-485 together with the I-693. Have a lawyer review your case first.',
         ],
       },
     },
@@ -95,7 +95,7 @@ export const residence: Topic = {
           'No tenemos un plazo fiable. Según los reportes, en agosto de 2026 había unas 355,000 solicitudes de Ajuste Cubano pendientes, y ese mes hubo más denegaciones que aprobaciones.',
         steps: [
           'Sigue tu caso con el número de recibo.',
-          'Si te mudas, avisa a USCIS en 10 días.',
+          'Si te mudas, tienes 10 días para avisar a USCIS.',
           'Si recibes una denegación, busca ayuda legal enseguida.',
         ],
       },
@@ -148,7 +148,7 @@ export const residence: Topic = {
           'Se interpreta que un parole vencido o cancelado sigue contando para la Ley de Ajuste Cubano. Aun así necesitas un año en el país y ser admisible, y la decisión es discrecional.',
         steps: [
           'Guarda tu I-94 y el documento del parole.',
-          'Consulta pronto a un abogado: hay reportes de deportación expedita contra algunas personas que tuvieron parole.',
+          'Consulta pronto a un abogado: según los reportes, la deportación expedita puede usarse contra algunas personas que tuvieron parole.',
         ],
       },
       en: {

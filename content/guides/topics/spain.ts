@@ -96,10 +96,10 @@ export const spain: Topic = {
         answer:
           'La ley tiene cuatro anexos, solo para quien solicitó o pidió cita hasta el 22 de octubre de 2025. Con el I y el III, ten cautela: hay un pleito abierto en el Tribunal Supremo.',
         steps: [
-          'Anexo I: nacidos fuera con padre, madre, abuelo o abuela español de origen. La Instrucción no exige exilio.',
+          'Anexo I: nacidos fuera de España de padre, madre, abuelo o abuela español de origen. La Instrucción entiende que no hace falta exilio, pero también pide probarlo en las salidas de 1956 a 1978.',
           'Anexo II: hijos de española que perdió la nacionalidad por casarse con un extranjero antes del 29 de diciembre de 1978.',
           'Anexo III: hijos mayores de edad de quien optó por esta ley o por la Ley 52/2007.',
-          'Anexo IV: quienes ya optaron por el art. 20.1.b, o por el 20.1.a con un padre de la Ley 52/2007, y pasan a ser «de origen».',
+          'Anexo IV: quienes ya optaron por el art. 20.1.b, o por el 20.1.a a través de un padre o una madre que se acogió a la Ley 52/2007, y pasan a ser «de origen».',
         ],
       },
       en: {
@@ -107,7 +107,7 @@ export const spain: Topic = {
         answer:
           'The law has four annexes, only for those who filed or asked for an appointment by October 22, 2025. Be cautious with I and III: a case is open in Spain’s Supreme Court.',
         steps: [
-          'Anexo I: born abroad to an originally Spanish parent or grandparent. The Instruction requires no exile.',
+          'Anexo I: born abroad to an originally Spanish parent or grandparent. The Instruction reads this as not needing exile, but also demands proof of it for departures from 1956 to 1978.',
           'Anexo II: children of a Spanish woman who lost her nationality by marrying a foreigner before December 29, 1978.',
           'Anexo III: adult children of someone who opted under this law or Ley 52/2007.',
           'Anexo IV: those who opted under art. 20.1.b, or 20.1.a through a Ley 52/2007 parent, and upgrade to “de origen”.',
@@ -125,7 +125,7 @@ export const spain: Topic = {
         answer:
           'El exilio se presume si salió de España entre el 18 de julio de 1936 y el 31 de diciembre de 1955, probando la salida. Si salió entre el 1 de enero de 1956 y el 28 de diciembre de 1978, hay que probarlo.',
         steps: [
-          'La Instrucción admite a nietos de españoles de origen sin exilio. Una salida anterior depende solo de esa lectura: tómalo con mucha cautela.',
+          'La Instrucción entiende que los nietos de españoles de origen no necesitan exilio. Una salida anterior al 18 de julio de 1936 depende solo de esa lectura: tómalo con mucha cautela. Además, hay un pleito abierto en el Tribunal Supremo que afecta a los nacionalizados por la presunción de exilio.',
           'Todo esto vale solo si solicitaste o pediste cita hasta el 22 de octubre de 2025.',
         ],
       },
@@ -134,7 +134,7 @@ export const spain: Topic = {
         answer:
           'Exile is presumed for those who left Spain between July 18, 1936 and December 31, 1955, with proof of the departure. From January 1, 1956 to December 28, 1978, exile must be proved.',
         steps: [
-          'The Instruction admits grandchildren of original Spaniards without exile. An earlier departure rests on that reading alone: treat it with great caution.',
+          'The Instruction reads the law as not needing exile for grandchildren of original Spaniards. A departure before July 18, 1936 rests on that reading alone: treat it with great caution. A case open in Spain’s Supreme Court also affects people nationalised through the exile presumption.',
           'All this holds only if you filed or asked for an appointment by October 22, 2025.',
         ],
       },
@@ -148,7 +148,7 @@ export const spain: Topic = {
       es: {
         question: 'Mi bisabuelo era español, ¿me sirve?',
         answer:
-          'Un bisabuelo español no basta por sí solo. Puede servirte que tu abuelo naciera español, o que tu padre o madre optara por la Ley 20/2022 o la 52/2007 (Anexo III).',
+          'Un bisabuelo español no basta por sí solo. Puede servirte que tu abuelo naciera español, o que tu padre o madre optara por la Ley 20/2022 o la 52/2007 (Anexo III). Ten cautela con las dos vías: hay un pleito abierto en el Tribunal Supremo.',
         steps: [
           'Averigua si tu bisabuelo seguía siendo español cuando nació tu abuelo.',
           'Necesitas haber solicitado o pedido cita hasta el 22 de octubre de 2025.',
@@ -157,7 +157,7 @@ export const spain: Topic = {
       en: {
         question: 'My great-grandparent was Spanish. Does that count?',
         answer:
-          'A Spanish great-grandparent is not enough alone. It may help if your grandparent was born Spanish, or if your parent opted under Ley 20/2022 or 52/2007 (Anexo III).',
+          'A Spanish great-grandparent is not enough alone. It may help if your grandparent was born Spanish, or if your parent opted under Ley 20/2022 or 52/2007 (Anexo III). Be cautious with both routes: a case is open in Spain’s Supreme Court.',
         steps: [
           'Find out whether your great-grandparent was still Spanish when your grandparent was born.',
           'You must have filed or asked for an appointment by October 22, 2025.',

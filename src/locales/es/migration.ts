@@ -141,7 +141,7 @@ export const migration = {
     number: 'N.º {{number}}',
     starred: '65/20',
     unscored: 'Varía: aquí no puntúa',
-    lastKnown: 'Según USCIS, el {{date}}: {{answer}}',
+    lastKnown: 'Dato del {{date}}: {{answer}}',
     updates: 'Respuestas al día en USCIS',
     none: 'Ninguna pregunta coincide',
     noneHelp: 'Prueba con otra palabra, en inglés o en español.',
