@@ -2,11 +2,11 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
-import Icons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { Appearance, Platform } from 'react-native';
+import { Glyph } from '@/icons/Glyph';
 import { i18n } from '@/locales';
 import { useDrafts } from '@/state/drafts';
 import { usePreferences } from '@/state/preferences';
@@ -19,7 +19,7 @@ export function useStartUp(): boolean {
     Inter_600SemiBold,
     Inter_700Bold,
     SourceSerif4_700Bold,
-    ...Icons.font,
+    ...Glyph.font,
   });
   const [hasState, setHasState] = useState(false);
   useEffect(() => {

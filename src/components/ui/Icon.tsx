@@ -1,8 +1,8 @@
-import Icons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/context/theme';
+import { Glyph } from '@/icons/Glyph';
 
-export type IconName = keyof typeof Icons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 export function Icon({
   name,
@@ -13,5 +13,5 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return <Icons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  return <Glyph name={name} size={size} color={useColors()[color]} aria-hidden />;
 }
