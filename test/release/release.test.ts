@@ -31,7 +31,7 @@ test.each(Object.entries(BUNDLES))(
       .flatMap((path) => JSON.parse(readFileSync(path, 'utf8')).sources)
       .filter((source) => !source.includes('node_modules'))
       .map((source) => source.replace(process.cwd(), ''));
-    expect(ours.filter((source) => source.endsWith('noAdapters.ts'))).toHaveLength(1);
+    expect(ours.filter((source) => source.endsWith('domain/access/table.ts'))).toHaveLength(1);
     expect(ours.filter((source) => /(^|\/)(dev|test)\//.test(source))).toEqual([]);
     for (const path of filesIn(folder).filter((file) => !isMap(file))) {
       expect(
