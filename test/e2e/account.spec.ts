@@ -53,6 +53,8 @@ test('acceptance 12: a fresh account has empty posts and campaigns, each with a 
   await page.goto('/profile');
 
   await expect(shown(page, 'España · Miembro desde hoy')).toBeVisible();
+  await expect(shown(page, 'Aún no has iniciado ninguna')).toBeVisible();
+  await expect(shown(page, 'Cuenta tu historia')).toBeVisible();
   await expect(button(page, 'Iniciar campaña')).toBeVisible();
   await expect(button(page, 'Escribir publicación')).toBeVisible();
   await expect(button(page, /Moderación/)).toHaveCount(0);
@@ -186,6 +188,7 @@ test('a moderator edits their profile, and signing out offline leaves nothing', 
   await look(page, 'account-edit');
   await tap(page, 'Guardar');
   await expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(button(page, /Maestra de Cienfuegos/)).toBeVisible();
   const { avatarId } = await stored(`profiles/${staff.uid}`);
   await expect(page.locator(`img[src*="${avatarId}"]`)).toBeVisible();
   await expect(button(page, /Moderación/)).toBeVisible();

@@ -42,7 +42,7 @@ jest.mock('firebase/auth', () => ({
 
 const press = async (name, role = 'button') => {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 };
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const unconfigured = { ...settings };
@@ -106,7 +106,7 @@ it('signing out stops notifications and removes pictures and picked files', asyn
   adapters.notifications = { register, onMessage: () => () => {} };
   await showScreen('Privacy', { as: 'member' });
   await press(/ana@example.org/);
-  await act(async () => fireEvent.press(screen.getAllByText('Cerrar sesión').at(-1)));
+  await act(async () => void fireEvent.press(screen.getAllByText('Cerrar sesión').at(-1)));
   await waitFor(() => expect(forgetPictures).toHaveBeenCalled());
   expect(forgetWorkingFiles).toHaveBeenCalled();
   expect(callFunction).toHaveBeenCalledWith('forgetDevice', { token: 'phone' }, expect.any(Number));
@@ -120,7 +120,7 @@ describe('Sign-in', () => {
     expect(screen.queryByText('Continuar con Google')).toBeNull();
     expect(screen.queryByTestId('Apple')).toBeNull();
     const field = screen.getByLabelText('Correo electrónico');
-    await act(async () => fireEvent.changeText(field, 'ana@example.org'));
+    await act(async () => void fireEvent.changeText(field, 'ana@example.org'));
     await press('Enviarme el código');
     expect(await screen.findByRole('button', { busy: true })).toBeDisabled();
     await act(async () => refuse(new Refusal('mailUnavailable')));
@@ -154,9 +154,9 @@ describe('Sign-in', () => {
     await showScreen('SignIn');
     expect(screen.queryAllByTestId('Apple')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
     if (Platform.OS !== 'ios') return;
-    await act(async () => fireEvent.press(screen.getByTestId('Apple')));
+    await act(async () => void fireEvent.press(screen.getByTestId('Apple')));
     expect(screen.queryByText(/No pudimos/)).toBeNull();
-    await act(async () => fireEvent.press(screen.getByTestId('Apple')));
+    await act(async () => void fireEvent.press(screen.getByTestId('Apple')));
     const credential = { providerId: 'apple.com', idToken: 'token', nonce: expect.any(String) };
     expect(signInWithCredential.mock.calls.map(([, given]) => given)).toMatchObject([credential]);
   });

@@ -6,9 +6,11 @@ import { MyPostsSection } from '@/components/blog/MyPostsSection';
 import { MyCampaignsSection } from '@/components/campaigns/MyCampaignsSection';
 import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/account/useProfiles';
 import { useAccessRefusal, useCan } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
@@ -65,6 +67,16 @@ export function MemberProfile({ uid, account }: { uid: string; account: Account 
           })}
         />
       )}
+      {profile.data?.bio ? (
+        <Card gap={6} onPress={() => navigation.navigate('Author', { authorId: uid })}>
+          <Text variant="small" numberOfLines={3}>
+            {profile.data.bio}
+          </Text>
+          <Text variant="label" color="brand">
+            {t('account.profile.publicPage')}
+          </Text>
+        </Card>
+      ) : null}
       {isStaff && (
         <ListGroup>
           <ListRow

@@ -29,9 +29,13 @@ export function WelcomeStep() {
   const form = useForm({
     schema: signUpForm,
     initial: { displayName: '', country: '', acceptsTerms: false },
+    draft: 'signUp',
     onSubmit: (input): unknown => create.run(input),
   });
-  const create = useInlineWrite(createAccount, { onProblem: form.showProblem });
+  const create = useInlineWrite(createAccount, {
+    onProblem: form.showProblem,
+    onDone: form.discardDraft,
+  });
 
   useEffect(
     () =>

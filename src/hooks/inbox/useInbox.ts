@@ -13,6 +13,7 @@ export function useNewNoticeCount(): number {
   const { data } = useRead({
     key: COUNT_KEY,
     keep: 'secret',
+    enabled: useIsFocused(),
     pollEvery: 2 * MINUTE,
     load: () => callFunction('countNewNotices', {}),
   });

@@ -42,6 +42,7 @@ export const account: typeof spanish = {
   profile: {
     since: '{{country}} · Member since {{when}}',
     edit: 'Edit profile',
+    publicPage: 'See my public page',
     saved: 'Profile updated',
     guest: 'You are visiting',
     guestDetail: 'You can read it all without an account',

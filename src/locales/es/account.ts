@@ -44,6 +44,7 @@ export const account = {
   profile: {
     since: '{{country}} · Miembro desde {{when}}',
     edit: 'Editar perfil',
+    publicPage: 'Ver mi página pública',
     saved: 'Perfil actualizado',
     guest: 'Estás de visita',
     guestDetail: 'Puedes leerlo todo sin cuenta',
