@@ -4,6 +4,16 @@ import { showScreen } from '@test/support/screens';
 import { readPublishedBy } from '@/services/posts';
 import { backEnd } from '@test/support/fakeBackEnd';
 
+// The editor talks to its web view as soon as it mounts.
+jest.mock('react-native-webview', () => {
+  class WebView extends require('react').Component {
+    postMessage = jest.fn();
+    injectJavaScript = jest.fn();
+    render = () => null;
+  }
+  return { __esModule: true, default: WebView, WebView };
+});
+
 const post = {
   authorId: 'rosa',
   title: 'El patio',

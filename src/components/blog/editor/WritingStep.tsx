@@ -18,7 +18,7 @@ export function WritingStep() {
   const [initialHtml] = useState(body.value);
   return (
     <>
-      <Stack gap={4} style={styles.top}>
+      <Stack gap={8} style={styles.top}>
         <TextField
           name="title"
           label={t('blog.editor.title')}
