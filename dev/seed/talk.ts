@@ -55,14 +55,14 @@ async function seedQuarrel(now: number) {
   const ids = await say({ targetType: 'post', targetId: 'muestra-mesa' }, remarks, now);
   const reporters = [[logins.member, logins.neighbour, logins.pro], [logins.pro]];
   for (const [index, targetId] of ids.entries()) {
-    for (const { uid } of reporters[index] ?? []) {
-      const note = uid === logins.member.uid ? 'Me escribe así en todo lo que publico.' : '';
+    for (const reporter of reporters[index] ?? []) {
+      const note = reporter === logins.member ? 'Me escribe así en todo lo que publico.' : '';
       await fileReport({
         kind: 'comment',
         targetId,
         reason: 'abuse',
         note,
-        reporter: { uid },
+        reporter,
         now,
       });
     }

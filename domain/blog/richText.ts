@@ -11,7 +11,7 @@ export interface Span {
   href?: string;
 }
 
-export type BlockType = 'p' | 'h2' | 'h3' | 'blockquote' | 'li';
+type BlockType = 'p' | 'h2' | 'h3' | 'blockquote' | 'li';
 
 /** A post is a flat list of these, which native text can draw with no web view. */
 export interface Block {

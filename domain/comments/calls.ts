@@ -6,7 +6,7 @@ import { MINUTE } from '../common/time';
 import { BREACHES } from '../moderation/reports';
 import { commentBody, commentTarget, type Comment } from './comment';
 
-export type CommentsReason = 'commentsClosed' | 'commentRepeated';
+export type CommentsReason = 'commentsClosed' | 'commentRepeated' | 'commentUnderAlias';
 
 export const commentsCalls = {
   addComment: contract({

@@ -42,7 +42,7 @@ export const reportInput = reportTarget
     if (needsNote(reason) && !note) refuseInput(context, 'noteRequired', { field: 'note' });
   });
 
-export interface ReportNote {
+interface ReportNote {
   /** Random, so that staff can't tell who wrote it. */
   id: string;
   reason: ReportReason;
@@ -66,7 +66,7 @@ export interface ReportGroup extends ReportTarget, ReportSubject {
   openedAt: number;
 }
 
-export const REPORTS_TO_HIDE = 3;
+const REPORTS_TO_HIDE = 3;
 
 export function reportGroupId({ kind, targetId }: ReportTarget): string {
   return `${kind}_${targetId}`;

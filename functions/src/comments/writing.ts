@@ -3,6 +3,7 @@ import type { ParsedInput } from '@domain/api/calls';
 import { Refusal } from '@domain/api/problem';
 import { repeatsItself, type Comment, type CommentTarget } from '@domain/comments/comment';
 import type { WithId } from '@domain/common/stored';
+import { ownerships } from '../campaigns/store';
 import { hasBlocked } from '../moderation/blocks';
 import { refuseUnlessPublic, thingAt } from '../moderation/publicThings';
 import { settleReports } from '../moderation/reports';
@@ -13,6 +14,12 @@ import { rewriteAll } from '../platform/paging';
 import { comments, recount } from './store';
 
 const EARLIER_COMPARED = 5;
+
+/** A comment shows its author's profile, which would give the alias away. */
+async function organisesUnderAlias(campaignId: string, uid: string): Promise<boolean> {
+  const ownership = (await ownerships.doc(campaignId).get()).data();
+  return ownership?.ownerId === uid && ownership.usesAlias;
+}
 
 export async function add(
   { commentId, targetType, targetId, body }: ParsedInput<'addComment'>,
@@ -26,6 +33,9 @@ export async function add(
   refuseUnlessPublic(targetType, target);
   const hostId: string | null = targetType === 'post' ? target.get('authorId') : null;
   if (hostId && (await hasBlocked(hostId, uid))) throw new Refusal('commentsClosed');
+  if (targetType === 'campaign' && (await organisesUnderAlias(targetId, uid))) {
+    throw new Refusal('commentUnderAlias');
+  }
 
   const comment: Comment = {
     targetType,

@@ -12,7 +12,7 @@ const MASK = /[*#]/;
 const MASKS_GUESSED = 2;
 const WORD_MAX = 24;
 
-export interface Disguise {
+interface Disguise {
   typed: string;
   readings: string[];
 }

@@ -6,7 +6,7 @@ import { blockLists, reportGroups, reports, suspensions } from './store';
 
 const REPORTS_A_COMMIT = 50;
 
-/** Their open reports still count, but their notes go. */
+/** Their notes go. The unlinked report stays, so that signing up again gives no second one. */
 async function eraseReports(uid: string): Promise<void> {
   for await (const page of pagesOf(reports.where('reporterId', '==', uid), REPORTS_A_COMMIT)) {
     const theirs = new Set(page.map(({ id }) => id));
@@ -18,7 +18,7 @@ async function eraseReports(uid: string): Promise<void> {
         const notes = group.data()?.notes.filter(({ id }) => !theirs.has(id));
         if (notes) transaction.update(group.ref, { notes });
       }
-      page.forEach(({ ref }) => transaction.delete(ref));
+      page.forEach(({ ref }) => transaction.update(ref, { reporterId: null }));
     });
   }
 }

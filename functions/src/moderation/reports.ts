@@ -14,6 +14,7 @@ import { campaignToJudge } from '../campaigns/store';
 import { comments, recount } from '../comments/store';
 import type { Member } from '../platform/caller';
 import { dataOrRefuse, db } from '../platform/firebase';
+import { mailboxOf } from '../platform/mailbox';
 import { keyedHash } from '../platform/settings';
 import { logDecision } from './log';
 import { refuseUnlessPublic, thingAt } from './publicThings';
@@ -23,7 +24,7 @@ interface NewReport extends ReportTarget {
   reason: ReportReason;
   note: string;
   /** A guest is known only by the id of their request. */
-  reporter: { uid: string } | { requestId: string };
+  reporter: { uid: string; email: string } | { requestId: string };
   now: number;
 }
 
@@ -53,25 +54,30 @@ async function hideComment(transaction: Transaction, commentId: string): Promise
   transaction.update(snapshot.ref, { status: 'flagged' });
 }
 
-/** Adds one person's report to the queue. Their second one on the same thing changes nothing. */
+/** Adds one person's report to the queue. While it waits, a second one changes nothing. */
 export function fileReport({ kind, targetId, reason, note, reporter, now }: NewReport) {
   const target = { kind, targetId };
   const groupId = reportGroupId(target);
   const reporterId = 'uid' in reporter ? reporter.uid : null;
-  const report = reports.doc(
-    keyedHash('report', groupId, 'uid' in reporter ? reporter.uid : reporter.requestId),
-  );
+  // Aliases of one mailbox are one person.
+  const who = 'uid' in reporter ? mailboxOf(reporter.email) : reporter.requestId;
+  const report = reports.doc(keyedHash('report', groupId, who));
+  // A comment can't change, but anything else may go wrong in a new way after a decision.
+  const mayReportAgain = kind !== 'comment' && reporterId !== null;
 
   return db.runTransaction(async (transaction) => {
-    if ((await transaction.get(report)).exists) return { isRepeat: true };
+    const filed = (await transaction.get(report)).data();
     const open = await transaction.get(reportGroups.doc(groupId));
+    if (filed && (!mayReportAgain || filed.openedAt === open.data()?.openedAt)) {
+      return { isRepeat: true };
+    }
     const subject = await subjectOf(transaction, target);
     if (reporterId && reporterId === subject.authorId) throw new Refusal('reportsOwnContent');
 
     const earlier = open.data() ?? emptyGroup(target, subject, now);
     const group = withReport({ ...earlier, ...subject }, { id: report.id, reason, text: note });
     if (hidesTarget(group)) await hideComment(transaction, targetId);
-    transaction.create(report, { groupId, reporterId });
+    transaction.set(report, { groupId, reporterId, openedAt: group.openedAt });
     transaction.set(open.ref, group);
     return { isRepeat: false };
   });

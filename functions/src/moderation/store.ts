@@ -6,6 +6,8 @@ import { collection } from '../platform/firebase';
 interface Report {
   groupId: string;
   reporterId: string | null;
+  /** That of the group which it joined. */
+  openedAt: number;
 }
 
 export const reports = collection<Report>('reports');

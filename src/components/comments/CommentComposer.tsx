@@ -20,7 +20,7 @@ interface Props {
   onChange?(): unknown;
 }
 
-/** Goes in a screen's `footer`. What is typed survives a sign-in, a refusal and a restart. */
+/** Goes in a screen's `footer`. What is typed survives a sign-in and a refusal. */
 export function CommentComposer({ target, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +28,11 @@ export function CommentComposer({ target, onChange }: Props) {
   const form = useForm({
     schema: calls.addComment.input,
     initial: blank,
-    draft: `comment-${target.targetType}-${target.targetId}`,
+    // A stored draft would name the campaign on the phone's disk.
+    draft:
+      target.targetType === 'campaign'
+        ? undefined
+        : `comment-${target.targetType}-${target.targetId}`,
     onSubmit: (comment): Promise<boolean> => send.run(comment),
   });
   const send = useAddComment(target, {

@@ -26,7 +26,17 @@ export function DecisionList() {
   );
 }
 
-function DecisionCard({ area, action, subject, memberId, breach, note, staffId, at }: Decision) {
+function DecisionCard({
+  area,
+  action,
+  params,
+  subject,
+  memberId,
+  breach,
+  note,
+  staffId,
+  at,
+}: Decision) {
   const { t } = useTranslation();
   const format = useFormat();
   const staff = useAuthor(staffId);
@@ -39,6 +49,7 @@ function DecisionCard({ area, action, subject, memberId, breach, note, staffId, 
       <Stack gap={8} accessible tabIndex={0}>
         <Text variant="strong">
           {wordStored(`${area}.decisions.${action}`, {
+            ...params,
             defaultValue: t('moderation.history.decision'),
           })}
         </Text>

@@ -35,7 +35,8 @@ export function ReportSheet({ target, onClose }: Props) {
   const form = useForm({
     schema: reportInput,
     initial: { ...target, reason: null as ChosenReason | null, note: '' },
-    draft: `report-${target.kind}-${target.targetId}`,
+    // A stored draft would name the campaign on the phone's disk.
+    draft: target.kind === 'campaign' ? undefined : `report-${target.kind}-${target.targetId}`,
     onSubmit: (report): Promise<boolean> => send.run(report),
   });
 

@@ -17,7 +17,8 @@ const keyOf = ({ targetType, targetId }: CommentTarget) => ['comments', targetTy
 export function useComments(target: CommentTarget) {
   return usePagedRead({
     key: keyOf(target),
-    keep: 'public',
+    // The phone's disk must not tell which campaigns its owner opened.
+    keep: target.targetType === 'campaign' ? 'passing' : 'public',
     load: (after: Cursor | null) =>
       readPage<Comment>(
         'comments',

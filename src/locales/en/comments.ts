@@ -29,6 +29,8 @@ export const comments: typeof spanish = {
   },
   problems: {
     commentsClosed: 'You can’t comment on this person’s posts.',
+    commentUnderAlias:
+      'You run this campaign under an alias, and the comment would show your name. Post an update.',
     commentRepeated: 'You posted this same text a moment ago. Write something different.',
   },
 };

@@ -30,6 +30,8 @@ export const comments = {
   },
   problems: {
     commentsClosed: 'No puedes comentar en las publicaciones de esta persona.',
+    commentUnderAlias:
+      'Organizas esta campaña con un alias, y el comentario mostraría tu nombre. Publica una novedad.',
     commentRepeated: 'Ya publicaste esto mismo hace poco. Escribe algo distinto.',
   } satisfies Wording<CommentsReason>,
 };

@@ -40,6 +40,18 @@ describe('commenting', () => {
     );
   });
 
+  it('is refused to an organiser whose alias it would give away', async () => {
+    const [target, organiser] = [
+      await newTarget('campaign', { status: 'active' }),
+      await newMember(),
+    ];
+    await db
+      .doc(`campaignOwners/${target.targetId}`)
+      .set({ ownerId: organiser.uid, usesAlias: true });
+    expect(await outcome(comment(target, organiser))).toBe('commentUnderAlias');
+    expect(await outcome(comment(target, await newMember()))).toBe('accepted');
+  });
+
   it('says why it refuses, and stores nothing', async () => {
     const [target, member] = [await newTarget(), await newMember()];
     expect(await outcome(comment(target, null))).toBe('signInRequired');
@@ -153,6 +165,26 @@ describe('reports', () => {
       ['notAllowed', 'accepted', 'reportsSettled'],
     );
     expect(await loggedFor(targetId)).toMatchObject([{ action: 'dismissed' }]);
+  });
+
+  it('from aliases of one mailbox count once, even after an account is deleted', async () => {
+    const said = await comment(await newTarget(), await newMember());
+    for (const email of ['ana+1@example.org', 'ana+2@example.org', 'ana@example.org']) {
+      const alias = await newMember({ email });
+      await report('comment', said.id, alias);
+      await eraseModeration(alias.uid);
+    }
+    expect((await stored(`reportGroups/comment_${said.id}`)).count).toBe(1);
+  });
+
+  it('of a post can be made again once staff have decided', async () => {
+    const { targetId } = await newTarget('post', { status: 'published', authorId: null });
+    const member = await newMember();
+    await report('post', targetId, member);
+    await call('dismissReports', { kind: 'post', targetId }, await newStaff());
+    await report('post', targetId, await newMember());
+    expect(await report('post', targetId, member)).toEqual({ isRepeat: false });
+    expect(await report('post', targetId, member)).toEqual({ isRepeat: true });
   });
 
   it('need a public target', async () => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { usePostEditor } from '@/hooks/blog/usePostEditor';
+import { useStepBack } from '@/hooks/useStepBack';
 import type { WorkingCopy } from '@/state/postDrafts';
 import { ReviewStep } from './ReviewStep';
 import { WritingStep } from './WritingStep';
@@ -22,6 +23,7 @@ export function PostEditor({
   const [isReviewing, setIsReviewing] = useState(false);
   const backToText = () => setIsReviewing(false);
   const { form, publishing } = usePostEditor(initial, { onPublished, onTextRefused: backToText });
+  useStepBack(isReviewing, backToText);
   const isPublic = initial.status === 'published';
   const review = async () => setIsReviewing(await form.passes(['title', 'bodyHtml']));
   return (

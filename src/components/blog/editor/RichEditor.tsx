@@ -1,18 +1,10 @@
 import {
-  BlockquoteBridge,
-  BoldBridge,
-  BulletListBridge,
   CoreBridge,
-  HardBreakBridge,
-  HeadingBridge,
-  HistoryBridge,
+  ImageBridge,
   ItalicBridge,
-  LinkBridge,
-  ListItemBridge,
-  OrderedListBridge,
+  PlaceholderBridge,
   RichText,
-  StrikeBridge,
-  UnderlineBridge,
+  TenTapStartKit,
   useBridgeState,
   useEditorBridge,
   type EditorBridge,
@@ -23,21 +15,14 @@ import { useColors } from '@/context/theme';
 import { FormatBar } from './FormatBar';
 import { editorCss, TOGGLES, type RichEditorProps } from './richEditing';
 
-// Only what a post can keep. With no image bridge, a paste can't make the phone fetch anything.
+// With no image bridge, a paste can't make the phone fetch anything. The formats that a post
+// doesn't keep have to stay: on Android the page may ask for them all, and then sends no state.
 const BRIDGES = [
-  BlockquoteBridge,
-  BoldBridge,
-  BulletListBridge,
-  HardBreakBridge,
-  HeadingBridge,
-  HistoryBridge,
+  ...TenTapStartKit.filter(
+    ({ name }) => name !== ImageBridge.name && name !== PlaceholderBridge.name,
+  ),
   // tiptap would read WhatsApp's pasted *bold* as italics.
   ItalicBridge.extendExtension({ addPasteRules: null }),
-  LinkBridge,
-  ListItemBridge,
-  OrderedListBridge,
-  StrikeBridge,
-  UnderlineBridge,
 ];
 
 export function RichEditor({ initialHtml, label, onChange }: RichEditorProps) {

@@ -39,5 +39,6 @@ export const editorCss = (colors: Colors, fontScale: number) => `
   .ProseMirror :is(li, blockquote) p { margin: 0 0 6px; }
   .ProseMirror li::marker { color: ${colors.accentText}; }
   .ProseMirror blockquote { padding-left: 16px; border-left: 3px solid ${colors.accent}; font-style: italic; }
+  .ProseMirror :is(span, mark) { color: inherit !important; background: none !important; }
   .ProseMirror a { color: ${colors.brand}; }
 `;
