@@ -20,7 +20,7 @@ import { CampaignCover, StatusPill, type OfCampaign } from './CampaignParts';
 import { CampaignCause } from './CampaignSummary';
 import { RejectionNote, RejectSheet } from './RejectSheet';
 
-export function ReviewButtons({ campaign }: OfCampaign) {
+function ReviewButtons({ campaign }: OfCampaign) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
   const moderate = useCall('moderateCampaign', {

@@ -1,9 +1,10 @@
 import { campaignPath, type Campaign } from '@domain/campaigns/campaign';
+import { PENDING_MAX } from '@domain/campaigns/proposal';
 import type { Ownership } from '@domain/campaigns/review';
 import type { Signature } from '@domain/campaigns/signing';
 import type { WithId } from '@domain/common/stored';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { readDoc, readDocIfAllowed, readList, readPage } from '@/services/database';
+import { readDoc, readList, readPage } from '@/services/database';
 import { callFunction } from '@/services/functions';
 import { useSession } from '@/state/session';
 import { CAMPAIGNS } from './useCampaigns';
@@ -33,11 +34,23 @@ export function useMyCampaigns(pageSize = 10) {
 }
 
 /** Null when the campaign is someone else's. */
-export function useOwnership({ id, status }: Pick<WithId<Campaign>, 'id' | 'status'>) {
+export function useOwnership(campaign: WithId<Campaign> | null | undefined) {
+  const uid = useUid();
   return useRead({
-    key: [...CAMPAIGNS, 'ownership', id, status],
+    key: [...CAMPAIGNS, 'ownership', campaign?.id, campaign?.status],
     keep: 'secret',
-    load: () => readDocIfAllowed<Ownership>(`campaignOwners/${id}`),
+    enabled: !!campaign,
+    // A query answers "none" for someone else's, where reading it by id would be refused.
+    async load() {
+      const mine = await readList<Ownership>('campaignOwners', {
+        where: [
+          ['ownerId', '==', uid],
+          ['createdAt', '==', campaign?.createdAt],
+        ],
+        limit: PENDING_MAX,
+      });
+      return mine.find(({ id }) => id === campaign?.id) ?? null;
+    },
   });
 }
 

@@ -15,7 +15,7 @@ export function CorrectCampaignScreen({ route }: ScreenProps<'CorrectCampaign'>)
   const { t } = useTranslation();
   const id = route.params.campaignId;
   const campaign = useCampaign(id);
-  const ownership = useOwnership({ id, status: 'rejected' });
+  const ownership = useOwnership(campaign.data);
   if (!campaign.data || !ownership.data) {
     return (
       <Screen title={t('campaigns.form.correcting')} leading="close">
