@@ -5,10 +5,6 @@ import { modulesIn } from './stack/modules';
 
 main(async () => {
   await Promise.all(Object.values(logins).map(createPerson));
-  const areas = await modulesIn<{ seed?(now: number): Promise<void> }>('dev/seed');
-  for (const [name, area] of areas) {
-    await area
-      .seed?.(Date.now())
-      .catch((error: unknown) => console.error(`SEED ${name} FAILED`, error));
-  }
+  const areas = await modulesIn<{ seed(now: number): Promise<void> }>('dev/seed');
+  for (const [, { seed }] of areas) await seed(Date.now());
 });

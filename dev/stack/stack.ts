@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { toolEnvironment } from '../../scripts/commands';
-import { composeFirestoreFiles } from '../../scripts/firestoreFiles';
 import { functionsUrlAt, PROJECT_ID } from '../ports';
 import { requireJava, startEmulators } from './emulators';
 import { buildLocalFunctions } from './localFunctions';
@@ -36,7 +35,6 @@ export async function startStack({
   for (const [name, port] of Object.entries(ports)) await refuseBusyPort(name, port, host);
   if (!keepsData) rmSync(dataFolder, { recursive: true, force: true });
   mkdirSync(dataFolder, { recursive: true });
-  composeFirestoreFiles();
 
   const standIns = await startStandIns(host, isLive);
   const ownSecrets: object = isLive ? JSON.parse(process.env.ORILLAS_SECRETS ?? '{}') : {};

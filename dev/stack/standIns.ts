@@ -17,12 +17,12 @@ export async function startStandIns(host: string, isLive: boolean) {
   const app = express();
   const settings: Record<string, string> = {};
   const secrets: Record<string, string> = {};
-  for (const [name, { standIn }] of await modulesIn<{ standIn?: StandIn }>('dev/standIns')) {
-    const made = await standIn?.({
+  for (const [name, { standIn }] of await modulesIn<{ standIn: StandIn }>('dev/standIns')) {
+    const made = await standIn({
       url: `http://${LOOPBACK}:${ports.standIns}/${name}`,
       dataFolder,
     });
-    if (!made || (isLive && !made.staysWhenLive)) continue;
+    if (isLive && !made.staysWhenLive) continue;
     app.use(`/${name}`, made.router);
     Object.assign(settings, made.settings);
     Object.assign(secrets, made.secrets);

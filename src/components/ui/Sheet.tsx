@@ -74,7 +74,7 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
-        <Toasts />
+        <Toasts inSheet />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -27,9 +27,9 @@ const config: ToastConfig = {
   info: ({ text1, isVisible }) => isVisible && <Message icon="information-outline" text={text1} />,
 };
 
-export function Toasts() {
+export function Toasts({ inSheet }: { inSheet?: boolean }) {
   // A sheet has toasts of its own, and hands the current one on when it closes.
-  useEffect(() => () => void setTimeout(showLatestToast), []);
+  useEffect(() => (inSheet ? () => queueMicrotask(showLatestToast) : undefined), [inSheet]);
   const { top, bottom } = useSafeAreaInsets();
   return <Toast config={config} topOffset={top + 64} bottomOffset={bottom + 96} />;
 }

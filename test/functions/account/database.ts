@@ -41,9 +41,8 @@ function pathsOpenedBy(source) {
 
 /** Every collection that the functions open by name, or that the rules mention. */
 export function collectionsInSource() {
-  const inRules = filesIn('firestore', '.rules').flatMap((rules) =>
-    [...rules.matchAll(/match \/(\S+)/g)].map(([, path]) => path),
-  );
+  const rules = readFileSync('firestore.rules', 'utf8');
+  const inRules = [...rules.matchAll(/match \/(?!databases)(\S+)/g)].map(([, path]) => path);
   const inFunctions = filesIn('functions/src', '.ts').flatMap(pathsOpenedBy);
   return [...new Set([...inRules, ...inFunctions].flatMap(collectionsIn))].sort();
 }

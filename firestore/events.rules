@@ -1,4 +1,0 @@
-match /events/{eventId} {
-  allow get: if resource.data.status == 'visible' || isStaff();
-  allow list: if resource.data.status == 'visible' && request.query.limit <= 100;
-}

@@ -1,7 +1,0 @@
-match /lottery/summary {
-  allow get: if true;
-}
-
-match /lotteryDays/{day} {
-  allow get: if true;
-}

@@ -1,3 +1,0 @@
-match /users/{uid}/quizAttempts/{attemptId} {
-  allow read: if isOwner(uid);
-}

@@ -1,3 +1,0 @@
-match /rates/board {
-  allow get: if true;
-}

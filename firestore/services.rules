@@ -1,3 +1,0 @@
-match /serviceRequests/{requestId} {
-  allow read: if isStaff() || isOwner(resource.data.userId);
-}
