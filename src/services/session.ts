@@ -1,8 +1,9 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import type { Account } from '@domain/account/account';
 import { useSession } from '@/state/session';
-import { forgetPersonalReads } from './cache';
+import { forgetPersonalReads, queryClient } from './cache';
 import { readDoc } from './database';
+import { forgetPictures, forgetWorkingFiles } from './deviceFiles';
 import { auth } from './firebase';
 import { forgetSharedFiles } from './shareFile';
 import { wipePrivateStorage } from './storage';
@@ -21,8 +22,12 @@ export async function refreshAccount(): Promise<Account | null> {
 }
 
 async function forgetPerson(): Promise<void> {
+  // A profile is public, but one's own tells whose phone this is.
+  queryClient.removeQueries({ queryKey: ['profile'] });
   await Promise.all([wipePrivateStorage(), forgetPersonalReads()]);
   forgetSharedFiles();
+  forgetWorkingFiles();
+  await forgetPictures();
 }
 
 export function watchSession(): () => void {

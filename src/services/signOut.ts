@@ -1,7 +1,5 @@
 import { SECOND } from '@domain/common/time';
 import { revokeApple } from './appleSignIn';
-import { queryClient } from './cache';
-import { forgetPictures, forgetWorkingFiles } from './deviceFiles';
 import { callFunction } from './functions';
 import { thisDevice } from './notifications';
 import { endSession } from './session';
@@ -10,14 +8,6 @@ import { endSession } from './session';
 const FAREWELL_WAIT = 3 * SECOND;
 const DELETION_WAIT = 120 * SECOND;
 
-async function clearPhone(): Promise<void> {
-  await endSession();
-  // A profile is public, but one's own tells whose phone this is.
-  queryClient.removeQueries({ queryKey: ['profile'] });
-  forgetWorkingFiles();
-  await forgetPictures();
-}
-
 async function stopNotifications(): Promise<void> {
   const { token } = await thisDevice();
   if (token) await callFunction('forgetDevice', { token }, FAREWELL_WAIT);
@@ -25,7 +15,7 @@ async function stopNotifications(): Promise<void> {
 
 export async function signOut(): Promise<void> {
   await Promise.allSettled([stopNotifications()]);
-  await clearPhone();
+  await endSession();
 }
 
 /** For someone who proved their address and then did not accept the terms. */
@@ -37,6 +27,6 @@ export async function abandonSignUp(): Promise<void> {
 export async function deleteOwnAccount(): Promise<{ isAppleRevoked: boolean }> {
   const isAppleRevoked = await revokeApple().catch(() => false);
   await callFunction('deleteAccount', { confirmed: true }, DELETION_WAIT);
-  await clearPhone();
+  await endSession();
   return { isAppleRevoked };
 }

@@ -1,16 +1,21 @@
 import * as logger from 'firebase-functions/logger';
 import { Refusal } from '@domain/api/problem';
+import { MINUTE } from '@domain/common/time';
 import { callable } from '../platform/callable';
 import { accounts } from '../platform/caller';
 import { db } from '../platform/firebase';
 import { job } from '../platform/job';
 import { pagesOf } from '../platform/paging';
+import { deletions, markOf, newMark, uidIn } from './deletionMarks';
 import { erasers } from './erasers';
 import { deleteRecord, findRecord } from './signInRecords';
-import { deletions, profiles } from './store';
+import { profiles } from './store';
 
-/** A step that fails stops no other, and leaves the mark for the job to try again. */
-async function erase(uid: string): Promise<void> {
+// A call let in just before the account closed can write until it times out.
+const CALLS_END_WITHIN = 15 * MINUTE;
+
+/** Tells whether every step succeeded. One that fails stops no other. */
+async function erase(uid: string): Promise<boolean> {
   let isComplete = true;
   for (const step of [deleteRecord, ...erasers]) {
     try {
@@ -22,14 +27,14 @@ async function erase(uid: string): Promise<void> {
       logger.error('A step of an account deletion failed', { step: step.name, name, code });
     }
   }
-  if (isComplete) await deletions.doc(uid).delete();
+  return isComplete;
 }
 
 export async function closeAndErase(uid: string, now: number): Promise<void> {
   // Rules and functions ask for the stored account, so this one commit ends every token.
   await db
     .batch()
-    .set(deletions.doc(uid), { startedAt: now })
+    .set(markOf(uid), newMark(uid, now))
     .delete(accounts.doc(uid))
     .delete(profiles.doc(uid))
     .commit();
@@ -48,9 +53,12 @@ export const deleteAccount = callable(
 
 export const finishDeletions = job(
   'every 15 minutes',
-  async () => {
+  async (now) => {
     for await (const page of pagesOf(deletions)) {
-      for (const { id } of page) await erase(id);
+      for (const mark of page) {
+        const isErased = await erase(uidIn(mark.data()));
+        if (isErased && now >= mark.data().startedAt + CALLS_END_WITHIN) await mark.ref.delete();
+      }
     }
   },
   { memory: '512MiB' },

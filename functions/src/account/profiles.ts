@@ -8,8 +8,9 @@ import { callable } from '../platform/callable';
 import { accounts } from '../platform/caller';
 import { dataOrRefuse, db } from '../platform/firebase';
 import { syncRoleClaim } from '../platform/roleClaim';
+import { markOf } from './deletionMarks';
 import { deleteRecord, findRecord } from './signInRecords';
-import { deletions, profiles } from './store';
+import { profiles } from './store';
 
 export const createAccount = callable(
   'createAccount',
@@ -22,7 +23,7 @@ export const createAccount = callable(
     await db.runTransaction(async (transaction) => {
       if ((await transaction.get(accounts.doc(uid))).exists) return;
       // A token from before a deletion must not bring the account back.
-      const isBeingDeleted = (await transaction.get(deletions.doc(uid))).exists;
+      const isBeingDeleted = (await transaction.get(markOf(uid))).exists;
       if (isBeingDeleted || !(await findRecord(uid))) throw new Refusal('signInRequired');
       transaction.create(accounts.doc(uid), {
         email: email.toLowerCase(),

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/account/useProfiles';
@@ -16,6 +16,7 @@ import { useAccessRefusal, useCan } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 import { queryClient } from '@/services/cache';
 import { settings } from '@/services/settings';
+import { ModerationRow } from './ModerationRow';
 import { ProfileHeading } from './ProfileHeading';
 import { ProfileMenu } from './ProfileMenu';
 import { SignOutRow } from './SignOutRow';
@@ -79,13 +80,7 @@ export function MemberProfile({ uid, account }: { uid: string; account: Account 
       ) : null}
       {isStaff && (
         <ListGroup>
-          <ListRow
-            icon="shield-check-outline"
-            tone="solid"
-            title={t('account.profile.moderation')}
-            detail={t('account.profile.moderationDetail')}
-            onPress={() => navigation.navigate('Moderation')}
-          />
+          <ModerationRow />
         </ListGroup>
       )}
       <MyCampaignsSection />

@@ -56,6 +56,7 @@ export const account: typeof spanish = {
     signatures: 'My signatures',
     moderation: 'Moderation',
     moderationDetail: 'Campaigns, reports and requests',
+    waiting: '{{count, number}} to review',
     settingsDetail: 'Language, notices, data saver',
     suspended:
       'Until {{day}} you can read and look after your data, but not sign or publish. If you think it is a mistake, write to {{contact}}.',

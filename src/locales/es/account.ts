@@ -58,6 +58,7 @@ export const account = {
     signatures: 'Mis firmas',
     moderation: 'Moderación',
     moderationDetail: 'Campañas, denuncias y solicitudes',
+    waiting: '{{count, number}} por revisar',
     settingsDetail: 'Idioma, avisos, ahorro de datos',
     suspended:
       'Hasta el {{day}} puedes leer y cuidar tus datos, pero no firmar ni publicar. Si crees que es un error, escribe a {{contact}}.',

@@ -1,5 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 import { calls } from '@domain/api/calls';
+import { MINUTE } from '@domain/common/time';
+import { markOf } from '@server/account/deletionMarks';
 import { erasers } from '@server/account/erasers';
 import { findRecord } from '@server/account/signInRecords';
 import { db } from '@server/platform/firebase';
@@ -11,7 +13,10 @@ const deleteAccount = (person) => call('deleteAccount', { confirmed: true }, per
 const exists = async (path) => (await db.doc(path).get()).exists;
 const signUp = { displayName: 'Otra Vez', country: 'CU', acceptsTerms: true };
 
-afterEach(() => vi.restoreAllMocks());
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
 
 it('needs a session and a confirmation, and a suspension does not stop it', async () => {
   const member = await newMember({ suspendedUntil: 9e12 });
@@ -41,10 +46,23 @@ it('closes the account at once and finishes after a crash halfway', async () => 
   }
   await deleteAccount(member);
   const left = () =>
-    Promise.all(['users', 'inboxes', 'deletions'].map((name) => exists(`${name}/${member.uid}`)));
-  expect(await left()).toEqual([false, true, true]);
+    Promise.all(['users', 'inboxes'].map((name) => exists(`${name}/${member.uid}`)));
+  expect(await left()).toEqual([false, true]);
   expect(await outcome(call('createAccount', signUp, member))).toBe('signInRequired');
 
   await runJob('finishDeletions');
-  expect(await left()).toEqual([false, false, false]);
+  expect(await left()).toEqual([false, false]);
+});
+
+it('erases what a call in flight writes afterwards, and only then drops its mark', async () => {
+  const member = await newMember();
+  await deleteAccount(member);
+  await runJob('finishDeletions');
+  await db.doc('cases/late').set({ userId: member.uid });
+  vi.setSystemTime(Date.now() + 15 * MINUTE);
+  await runJob('finishDeletions');
+  expect([await exists('cases/late'), await exists(markOf(member.uid).path)]).toEqual([
+    false,
+    false,
+  ]);
 });

@@ -14,8 +14,6 @@ const IMPERSONAL = [
   'rateLedger',
   'rates',
 ];
-/** It is empty before and after a deletion that finishes: see deletion.test.ts. */
-const PASSING = 'deletions';
 
 const footprints = Object.values(import.meta.glob('../*/footprint.ts', { eager: true }));
 const eraseModules = import.meta.glob('../../../functions/src/*/erase.ts', { eager: true });
@@ -54,7 +52,7 @@ it('nor is a moderator', () => {
 
 it('every collection in the source is reached by a footprint, or listed as impersonal', () => {
   const reached = [...before, ...after].flatMap(({ path }) => collectionsIn(path));
-  const known = new Set([...reached, ...IMPERSONAL, PASSING]);
+  const known = new Set([...reached, ...IMPERSONAL]);
   expect(collectionsInSource().filter((name) => !known.has(name))).toEqual([]);
 });
 
