@@ -5,7 +5,6 @@ import { eraseBusiness } from '../business/erase';
 import { eraseCampaigns } from '../campaigns/erase';
 import { eraseCases } from '../cases/erase';
 import { eraseComments } from '../comments/erase';
-import { eraseEvents } from '../events/erase';
 import { eraseFiles } from '../files/erase';
 import { eraseInbox } from '../inbox/erase';
 import { eraseMigration } from '../migration/erase';
@@ -23,7 +22,6 @@ export const erasers = [
   eraseCampaigns,
   eraseCases,
   eraseComments,
-  eraseEvents,
   eraseFiles,
   eraseMigration,
   eraseModeration,

@@ -4,7 +4,6 @@ import { blogQueues } from '@/components/blog/queues';
 import { businessQueues } from '@/components/business/queues';
 import { campaignsQueues } from '@/components/campaigns/queues';
 import { commentsQueues } from '@/components/comments/queues';
-import { eventsQueues } from '@/components/events/queues';
 import { newsQueues } from '@/components/news/queues';
 import { servicesQueues } from '@/components/services/queues';
 
@@ -17,5 +16,4 @@ export const allQueues = [
   ...assistantsQueues,
   ...businessQueues,
   ...newsQueues,
-  ...eventsQueues,
 ];

@@ -1,1 +1,0 @@
-export async function eraseEvents(_uid: string): Promise<void> {}

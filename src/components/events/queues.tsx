@@ -1,3 +1,0 @@
-import type { Queue } from '@/components/moderation/queue';
-
-export const eventsQueues: Queue[] = [];
