@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useProfile } from '@/hooks/account/useProfiles';
+import { useProfile } from '@/hooks/account/useProfile';
 import { useAccessRefusal, useCan } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 import { queryClient } from '@/services/cache';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useQueueCounts } from '@/components/moderation/useQueueCounts';
 import { ListRow } from '@/components/ui/ListRow';
+import { useQueueCounts } from '@/hooks/moderation/useQueueCounts';
 
 export function ModerationRow() {
   const { t } = useTranslation();

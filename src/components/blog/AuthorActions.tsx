@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SuspendSheet } from '@/components/moderation/SuspendSheet';
-import { useBlocking } from '@/components/moderation/useBlocking';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsBlocked } from '@/hooks/moderation/useBlockedIds';
+import { useBlocking } from '@/hooks/moderation/useBlocking';
 import { useCan } from '@/hooks/useAccess';
 
 export function AuthorActions({ authorId, name }: { authorId: string; name: string }) {

@@ -11,10 +11,10 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/colors';
+import { useDeletePost } from '@/hooks/blog/useDeletePost';
 import type { MyPost } from '@/hooks/blog/useMyPosts';
 import { useFormat } from '@/hooks/useFormat';
 import { forgetUnsentCopy } from '@/state/postDrafts';
-import { useDeletePost } from './useDeletePost';
 
 const TONES: Record<PostStatus, Tone> = {
   draft: 'accent',

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { postPagePath, type Post } from '@domain/blog/post';
 import type { WithId } from '@domain/common/stored';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { useBlocking } from '@/components/moderation/useBlocking';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useDeletePost } from '@/hooks/blog/useDeletePost';
 import { useAuthor } from '@/hooks/comments/useAuthor';
+import { useBlocking } from '@/hooks/moderation/useBlocking';
 import { useCan } from '@/hooks/useAccess';
 import { publicUrl } from '@/services/settings';
 import { shareLink } from '@/services/shareLink';
 import { useSession } from '@/state/session';
 import { RemovePostSheet } from './RemovePostSheet';
-import { useDeletePost } from './useDeletePost';
 
 /** The header's buttons: share, and a menu for the reader, the author or a moderator. */
 export function PostActions({ post: { id: postId, authorId, title } }: { post: WithId<Post> }) {

@@ -9,10 +9,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/Toggle';
 import { CAMPAIGNS, useCampaign } from '@/hooks/campaigns/useCampaigns';
+import { useNameSwitch } from '@/hooks/campaigns/useNameSwitch';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useCall } from '@/hooks/useWrite';
-import { useNameSwitch } from './SignSheet';
 
 interface Props {
   signature: Signature;

@@ -8,28 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { CAMPAIGNS } from '@/hooks/campaigns/useCampaigns';
+import { useNameSwitch } from '@/hooks/campaigns/useNameSwitch';
 import { useForm } from '@/hooks/useForm';
 import { useCall } from '@/hooks/useWrite';
 import { haptic, toast } from '@/services/feedback';
 import { useSession } from '@/state/session';
 import type { OfCampaign } from './CampaignParts';
-
-export function useNameSwitch(showsName: boolean) {
-  const { t } = useTranslation();
-  return showsName
-    ? ({
-        title: t('campaigns.sign.showName'),
-        detail: t('campaigns.sign.shown'),
-        icon: 'eye-outline',
-        tone: 'accent',
-      } as const)
-    : ({
-        title: t('campaigns.sign.showName'),
-        detail: t('campaigns.sign.hidden'),
-        icon: 'shield-lock-outline',
-        tone: 'success',
-      } as const);
-}
 
 export function SignSheet({ campaign, onClose }: OfCampaign & { onClose(): void }) {
   const { t } = useTranslation();

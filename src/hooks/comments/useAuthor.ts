@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/hooks/account/useProfiles';
+import { useProfile } from '@/hooks/account/useProfile';
 
 /** A member as they look now, whatever they were called when they wrote. */
 export function useAuthor(uid: string | null) {

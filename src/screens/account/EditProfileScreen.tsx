@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileEditor } from '@/components/account/ProfileEditor';
 import { ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
-import { useProfile } from '@/hooks/account/useProfiles';
+import { useProfile } from '@/hooks/account/useProfile';
 import { useSession } from '@/state/session';
 
 export function EditProfileScreen() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { MemberCard } from '@/components/moderation/MemberCard';
-import { useBlocking } from '@/components/moderation/useBlocking';
 import { Callout } from '@/components/ui/Callout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useBlockedIds } from '@/hooks/moderation/useBlockedIds';
+import { useBlocking } from '@/hooks/moderation/useBlocking';
 import type { ScreenProps } from '@/navigation/route';
 
 export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>) {

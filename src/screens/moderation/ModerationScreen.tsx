@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allQueues } from '@/components/moderation/allQueues';
-import { useQueueCounts } from '@/components/moderation/useQueueCounts';
 import { Chip, Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useQueueCounts } from '@/hooks/moderation/useQueueCounts';
 import type { ScreenProps } from '@/navigation/route';
 
 const MOST_COUNTED = 99;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/ui/confirm';
-import { forgetPost } from '@/hooks/blog/useMyPosts';
 import { useCall } from '@/hooks/useWrite';
+import { forgetPost } from './useMyPosts';
 
 export function useDeletePost(postId: string, onDeleted?: () => void) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/common/time';
+import { allQueues } from '@/components/moderation/allQueues';
 import { useCan } from '@/hooks/useAccess';
 import { useRead } from '@/hooks/useRead';
-import { allQueues } from './allQueues';
 
 /** How much work waits in each queue that counts it, by the queue's id. */
 export function useQueueCounts() {
