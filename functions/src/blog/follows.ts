@@ -5,6 +5,7 @@ import { followId, FOLLOWS_MAX, type Follow } from '@domain/blog/follow';
 import { subscribe, unsubscribe } from '../inbox/notices';
 import { accounts, type Member } from '../platform/caller';
 import { dataOrRefuse, db } from '../platform/firebase';
+import { sizeOf } from '../platform/paging';
 import { follows } from './store';
 
 export const authorTopic = (authorId: string) => `author-${authorId}`;
@@ -26,9 +27,8 @@ export async function changeFollow(
     if (!isFollowing) return endFollow(transaction, follow);
 
     dataOrRefuse(await transaction.get(accounts.doc(authorId)));
-    const followed = await transaction.get(follows.where('followerId', '==', uid).count());
-    if (followed.data().count >= FOLLOWS_MAX)
-      throw new Refusal('tooManyFollows', { max: FOLLOWS_MAX });
+    const followed = await sizeOf(follows.where('followerId', '==', uid), transaction);
+    if (followed >= FOLLOWS_MAX) throw new Refusal('tooManyFollows', { max: FOLLOWS_MAX });
     transaction.create(ref, follow);
     subscribe(transaction, uid, authorTopic(authorId), now);
   });

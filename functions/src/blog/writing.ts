@@ -17,6 +17,7 @@ import { announce } from '../inbox/notices';
 import { screenText } from '../moderation/screenText';
 import type { Member } from '../platform/caller';
 import { db } from '../platform/firebase';
+import { sizeOf } from '../platform/paging';
 import { cleanBody } from './cleanBody';
 import { authorTopic } from './follows';
 import { postBodies, posts } from './store';
@@ -83,7 +84,7 @@ export async function saveDraft(input: PostInput, author: Member): Promise<void>
     const before = await readOwn(transaction, input.postId, author.uid);
     // A draft is not checked, so it must never replace a public text.
     if (before?.status === 'published') throw new Refusal('postAlreadyPublished');
-    if (!before && (await transaction.get(drafts.count())).data().count >= DRAFTS_MAX) {
+    if (!before && (await sizeOf(drafts, transaction)) >= DRAFTS_MAX) {
       throw new Refusal('tooManyDrafts', { max: DRAFTS_MAX });
     }
     await store(transaction, draft, before, author.uid);

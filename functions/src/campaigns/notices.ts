@@ -1,7 +1,7 @@
-import type { Transaction, WriteBatch } from 'firebase-admin/firestore';
 import { campaignPath } from '@domain/campaigns/campaign';
 import type { Notice } from '@domain/inbox/notice';
 import { announce, notify } from '../inbox/notices';
+import type { Writer } from '../platform/firebase';
 
 export const topicOf = (campaignId: string) => `campaign-${campaignId}`;
 
@@ -18,8 +18,6 @@ interface News extends Pick<Notice, 'params' | 'at'> {
   campaignId: string;
   title: string;
 }
-
-type Writer = Transaction | WriteBatch;
 
 function noticeOf({ campaignId, title, ...news }: News): Notice {
   const path = `/${campaignPath(campaignId)}${news.event === 'update' ? '?tab=updates' : ''}`;

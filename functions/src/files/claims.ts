@@ -1,14 +1,7 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { Refusal } from '@domain/api/problem';
 import type { FilePurpose, UploadedFile } from '@domain/files/files';
+import type { Writer } from '../platform/firebase';
 import { deletedFiles, describeFile, files, publicFiles } from './records';
-
-/** A Transaction or a WriteBatch. Nothing here reads through it, so any order of writes will do. */
-interface Writer {
-  set(document: DocumentReference, fields: object): unknown;
-  update(document: DocumentReference, field: string, value: unknown): unknown;
-  delete(document: DocumentReference): unknown;
-}
 
 interface Claim {
   ownerId: string;

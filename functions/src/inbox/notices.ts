@@ -1,18 +1,8 @@
 import { createHash } from 'node:crypto';
-import {
-  FieldValue,
-  type DocumentReference,
-  type PartialWithFieldValue,
-  type SetOptions,
-} from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { Notice } from '@domain/inbox/notice';
+import type { Writer } from '../platform/firebase';
 import { audienceOf, inboxes, notices } from './store';
-
-/** A Transaction or a WriteBatch. Each function below adds one write to it and reads nothing. */
-interface Writer {
-  set<T>(ref: DocumentReference<T>, data: PartialWithFieldValue<T>, options: SetOptions): unknown;
-  delete<T>(ref: DocumentReference<T>): unknown;
-}
 
 const noticeAt = (topic: string, key: string) =>
   notices.doc(createHash('sha256').update(`${topic}\n${key}`).digest('hex').slice(0, 32));

@@ -5,6 +5,7 @@ import { PICTURE_FRAMES, PICTURE_SIZES, type PictureSize } from '@domain/news/st
 import { toWebp } from '../files/pictures';
 import { fetchSource } from '../platform/fetchSource';
 import { db } from '../platform/firebase';
+import { bodyOf } from '../platform/sourceJobs';
 import { storedPicture, storyIndex } from './collections';
 import { pictureVersionOf } from './fingerprint';
 
@@ -57,13 +58,13 @@ async function makeAndStore({ newsId, version }: Wanted): Promise<Sizes> {
 }
 
 async function shrink(imageUrl: string): Promise<Sizes> {
-  const { status, data } = await fetchSource(imageUrl, {
+  const reply = await fetchSource(imageUrl, {
     maxBytes: ORIGINAL_MAX_BYTES,
     headers: { Accept: 'image/*' },
   });
-  if (status !== 200) throw new Error(`HTTP ${status}`);
+  const original = bodyOf(reply);
   return {
-    small: await toWebp(data, PICTURE_FRAMES.small, QUALITY),
-    large: await toWebp(data, PICTURE_FRAMES.large, QUALITY),
+    small: await toWebp(original, PICTURE_FRAMES.small, QUALITY),
+    large: await toWebp(original, PICTURE_FRAMES.large, QUALITY),
   };
 }

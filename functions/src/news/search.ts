@@ -1,6 +1,7 @@
 import { SEARCH_RESULTS, storyTerms } from '@domain/news/search';
 import type { StoredStory, Story } from '@domain/news/story';
 import { db } from '../platform/firebase';
+import { sizeOf } from '../platform/paging';
 import { stories, storyIndex } from './collections';
 
 const MOST_SCANNED = 300;
@@ -33,10 +34,7 @@ export async function findStories(search: string): Promise<Story[]> {
 /** Firestore matches one term a query, and the rarest reaches furthest back. */
 async function rarestOf(terms: string[]): Promise<string | undefined> {
   const counts = await Promise.all(
-    terms.slice(0, MOST_TERMS_COUNTED).map(async (term) => {
-      const counted = await newestWith(term).limit(MOST_SCANNED).count().get();
-      return counted.data().count;
-    }),
+    terms.slice(0, MOST_TERMS_COUNTED).map((term) => sizeOf(newestWith(term).limit(MOST_SCANNED))),
   );
   return terms[counts.indexOf(Math.min(...counts))];
 }

@@ -1,4 +1,9 @@
-import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import { db } from './firebase';
 
 const PAGE = 500;
@@ -28,6 +33,7 @@ export function deleteAll<T>(query: Query<T>): Promise<void> {
   return rewriteAll(query, (batch, { ref }) => batch.delete(ref));
 }
 
-export async function sizeOf<T>(query: Query<T>): Promise<number> {
-  return (await query.count().get()).data().count;
+export async function sizeOf<T>(query: Query<T>, transaction?: Transaction): Promise<number> {
+  const counted = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return counted.data().count;
 }

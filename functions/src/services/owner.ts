@@ -13,6 +13,7 @@ import {
 import { claimFile, deleteFile } from '../files/claims';
 import { callable } from '../platform/callable';
 import { db } from '../platform/firebase';
+import { sizeOf } from '../platform/paging';
 import { ownRequest, serviceRequests, takeStep, tellOwner } from './records';
 
 function claimAttachments(transaction: Transaction, fileIds: string[], ownerId: string) {
@@ -27,7 +28,7 @@ function ownStep(id: string, status: RequestStatus, at: number): RequestStep {
 
 async function refusePastOpenLimit(transaction: Transaction, uid: string): Promise<void> {
   const open = serviceRequests.where('userId', '==', uid).where('status', 'in', OPEN_STATUSES);
-  if ((await transaction.get(open.count())).data().count >= OPEN_REQUESTS_MAX) {
+  if ((await sizeOf(open, transaction)) >= OPEN_REQUESTS_MAX) {
     throw new Refusal('tooManyRequests', { max: OPEN_REQUESTS_MAX });
   }
 }
