@@ -1,2 +1,12 @@
 /** A stored document together with its id. */
 export type WithId<T> = T & { id: string };
+
+/** Firestore matches at most this many values in one `in` filter. */
+export const IN_FILTER_MAX = 30;
+
+/** The values in their order, in groups that each fit one `in` filter. */
+export function inFilterGroups<T>(values: T[]): T[][] {
+  return Array.from({ length: Math.ceil(values.length / IN_FILTER_MAX) }, (_, index) =>
+    values.slice(index * IN_FILTER_MAX, (index + 1) * IN_FILTER_MAX),
+  );
+}

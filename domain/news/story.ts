@@ -1,5 +1,6 @@
 import type { WithId } from '../common/stored';
 import { DAY } from '../common/time';
+import type { PictureSize } from '../files/files';
 import type { ReactionCounts } from './reactions';
 
 export const TOPICS = ['politics', 'society', 'economy', 'culture'] as const;
@@ -51,9 +52,6 @@ export const PICTURE_FRAMES = {
   small: { width: 176, height: 176, fit: 'cover' },
   large: { width: 720, height: 450, fit: 'cover' },
 } as const;
-
-export const PICTURE_SIZES = ['small', 'large'] as const;
-export type PictureSize = (typeof PICTURE_SIZES)[number];
 
 /** What follows the functions' public address, or null for a story with no picture. */
 export function picturePath(

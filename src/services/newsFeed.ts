@@ -1,8 +1,8 @@
+import type { PictureSize } from '@domain/files/files';
 import { FEED_PAGE, refreshFloor, withChanges, type HeldFeed } from '@domain/news/feed';
 import {
   picturePath,
   type FeedHead,
-  type PictureSize,
   type StoredStory,
   type Story,
   type Topic,

@@ -1,5 +1,5 @@
 import type { Post, PostBody } from '@domain/blog/post';
-import type { WithId } from '@domain/common/stored';
+import { inFilterGroups, type WithId } from '@domain/common/stored';
 import {
   readDoc,
   readDocIfAllowed,
@@ -10,8 +10,6 @@ import {
 } from './database';
 
 const PAGE = 15;
-/** Firestore's ceiling for one `in` filter. */
-const AUTHORS_A_QUERY = 30;
 
 export type PostPage = Page<WithId<Post>>;
 
@@ -32,11 +30,8 @@ export async function readPublishedBy(
   authorIds: string[],
   after: Cursor | null,
 ): Promise<PostPage> {
-  const groups = Array.from({ length: Math.ceil(authorIds.length / AUTHORS_A_QUERY) }, (_, index) =>
-    authorIds.slice(index * AUTHORS_A_QUERY, (index + 1) * AUTHORS_A_QUERY),
-  );
   const pages = await Promise.all(
-    groups.map((group) => readPublished([['authorId', 'in', group]], after)),
+    inFilterGroups(authorIds).map((group) => readPublished([['authorId', 'in', group]], after)),
   );
   const items = pages
     .flatMap((page) => page.items)

@@ -1,6 +1,7 @@
+import type { PictureSize } from '@domain/files/files';
 import type { Reaction } from '@domain/news/reactions';
 import type { NewsSource } from '@domain/news/sources';
-import type { FeedHead, PictureSize, StoredStory } from '@domain/news/story';
+import type { FeedHead, StoredStory } from '@domain/news/story';
 import { collection } from '../platform/firebase';
 
 /** What only the server needs of a story. Kept apart, it is never downloaded by a phone. */

@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { DAY } from '@domain/common/time';
-import { PICTURE_SIZES, STORY_LIFETIME } from '@domain/news/story';
+import { PICTURE_SIZES } from '@domain/files/files';
+import { STORY_LIFETIME } from '@domain/news/story';
 import { comments } from '../comments/store';
 import { deleteCommentsOn } from '../comments/writing';
 import { db } from '../platform/firebase';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { parseOrRefuse, Refusal } from '@domain/api/problem';
 import { documentId } from '@domain/common/schemas';
-import { PICTURE_SIZES } from '@domain/news/story';
+import { PICTURE_SIZES } from '@domain/files/files';
 import { callable, SURGE } from '../platform/callable';
 import { endpoint, lastSegment } from '../platform/endpoint';
 import { job } from '../platform/job';

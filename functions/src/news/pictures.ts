@@ -1,7 +1,8 @@
 import { logger } from 'firebase-functions';
 import { LRUCache } from 'lru-cache';
 import { HOUR, MINUTE } from '@domain/common/time';
-import { PICTURE_FRAMES, PICTURE_SIZES, type PictureSize } from '@domain/news/story';
+import { PICTURE_SIZES, type PictureSize } from '@domain/files/files';
+import { PICTURE_FRAMES } from '@domain/news/story';
 import { toWebp } from '../files/pictures';
 import { fetchSource } from '../platform/fetchSource';
 import { db } from '../platform/firebase';

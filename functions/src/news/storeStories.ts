@@ -1,6 +1,7 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { indexTerms } from '@domain/common/search';
+import { inFilterGroups } from '@domain/common/stored';
 import { NO_REACTIONS } from '@domain/news/reactions';
 import { searchableText } from '@domain/news/search';
 import { feedPosition } from '@domain/news/story';
@@ -8,8 +9,6 @@ import { db } from '../platform/firebase';
 import { feedHead, stories, storyIndex, type IndexEntry } from './collections';
 import type { IncomingStory } from './feed/newsItems';
 import { fingerprint, pictureVersionOf } from './fingerprint';
-
-const MOST_VALUES_IN_A_FILTER = 30;
 
 // Every batch moves the feed's head, so batches side by side would only make each other retry.
 const oneAtATime = pLimit(1);
@@ -39,10 +38,8 @@ async function findKnown(transaction: Transaction, incoming: IncomingStory[]) {
     else if (story.alias) unknownByAlias.set(story.alias, story);
   });
 
-  const aliases = [...unknownByAlias.keys()];
-  while (aliases.length > 0) {
-    const some = aliases.splice(0, MOST_VALUES_IN_A_FILTER);
-    const moved = await transaction.get(storyIndex.where('alias', 'in', some));
+  for (const aliases of inFilterGroups([...unknownByAlias.keys()])) {
+    const moved = await transaction.get(storyIndex.where('alias', 'in', aliases));
     for (const entry of moved.docs) {
       const story = unknownByAlias.get(entry.get('alias'));
       if (story) known.set(story, entry);

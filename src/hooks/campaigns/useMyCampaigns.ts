@@ -2,15 +2,12 @@ import { campaignPath, type Campaign } from '@domain/campaigns/campaign';
 import { PENDING_MAX } from '@domain/campaigns/proposal';
 import type { Ownership } from '@domain/campaigns/review';
 import type { Signature } from '@domain/campaigns/signing';
-import type { WithId } from '@domain/common/stored';
+import { IN_FILTER_MAX, type WithId } from '@domain/common/stored';
 import { usePagedRead, useRead } from '@/hooks/useRead';
 import { readDoc, readList, readPage } from '@/services/database';
 import { callFunction } from '@/services/functions';
 import { useSession } from '@/state/session';
 import { CAMPAIGNS } from './useCampaigns';
-
-// Firestore matches at most this many values in one query.
-const MOST_IN_A_QUERY = 30;
 
 const useUid = () => useSession((session) => session.uid);
 
@@ -80,7 +77,7 @@ export function useMySignatures() {
 /** My signatures on these campaigns, or on the last 30 of a longer list. */
 export function useMySignaturesOn(campaignIds: string[]) {
   const uid = useUid();
-  const ids = campaignIds.slice(-MOST_IN_A_QUERY);
+  const ids = campaignIds.slice(-IN_FILTER_MAX);
   return useRead({
     key: [...CAMPAIGNS, 'signed', ids],
     keep: 'secret',
@@ -91,7 +88,7 @@ export function useMySignaturesOn(campaignIds: string[]) {
           ['userId', '==', uid],
           ['campaignId', 'in', ids],
         ],
-        limit: MOST_IN_A_QUERY,
+        limit: IN_FILTER_MAX,
       }),
   }).data;
 }
