@@ -5,11 +5,11 @@ import { queryClient } from '@/services/cache';
 import { refreshAccount, watchSession } from '@/services/session';
 import { forgetSharedFiles } from '@/services/shareFile';
 import { watchConnection } from '@/services/transport';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 /** Keeps the session, the account and the connection current while the app is open. */
 export function useBackEnd(): void {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   useQuery({ queryKey: ['session', uid], queryFn: refreshAccount, enabled: uid !== null });
 
   useEffect(() => {

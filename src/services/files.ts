@@ -8,6 +8,7 @@ import {
   type UploadedFile,
   type UploadQuery,
 } from '@domain/files/files';
+import { toBase64 } from './base64';
 import { authorization } from './session';
 import { functionUrl } from './settings';
 import { reach } from './transport';
@@ -98,6 +99,5 @@ export function downloadAttachment(id: string): Promise<Uint8Array<ArrayBuffer>>
 /** A picture that only its owner and staff may see, as a data address. */
 export async function readPrivatePicture(id: string, size: PictureSize): Promise<string> {
   const bytes = await transfer(filePath(id, size));
-  const characters = Array.from(bytes, (byte) => String.fromCharCode(byte));
-  return `data:image/webp;base64,${btoa(characters.join(''))}`;
+  return `data:image/webp;base64,${toBase64(bytes)}`;
 }

@@ -12,3 +12,8 @@ export const useSession = createStoredState<Session>('private', 'session', {
   uid: null,
   account: null,
 });
+
+export const useUid = () => useSession((session) => session.uid);
+
+/** Unlike `useUid`, null until a first sign-in is finished. */
+export const useMemberId = () => useSession(({ uid, account }) => account && uid);

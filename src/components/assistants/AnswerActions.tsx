@@ -1,9 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { plainText, type Answer } from '@domain/assistants/reply';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { copyText } from '@/services/clipboard';
 import { toast } from '@/services/feedback';
 
 /** Copies an answer, or reports the guide behind it. The question is never sent to staff. */
@@ -11,8 +11,8 @@ export function AnswerActions({ answer, guideId }: { answer: Answer; guideId: st
   const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
   async function copy() {
-    if (await setStringAsync(plainText(answer))) toast(t('assistants.answer.copied'));
-    else toast(t('assistants.answer.notCopied'), 'error');
+    const isCopied = await copyText(plainText(answer), t('assistants.answer.copied'));
+    if (!isCopied) toast(t('assistants.answer.notCopied'), 'error');
   }
   return (
     <>

@@ -4,6 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { palettes } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { fromBase64 } from '@/services/base64';
 
 const SHOWN = 232;
 /** 15 cm wide at 300 dpi. */
@@ -32,7 +33,7 @@ export function QrPicture({ address, label, ref }: Props) {
       const base64 = await new Promise<string>((resolve) =>
         svg.current?.toDataURL(resolve, { width: EXPORTED, height: EXPORTED }),
       );
-      return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      return fromBase64(base64);
     },
   }));
   return (

@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { assistantQuota } from '@domain/access/table';
 import type { Allowance } from '@domain/assistants/quota';
 import { HAVANA, isTimeZone } from '@domain/common/time';
@@ -6,12 +5,13 @@ import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { queryClient } from '@/services/cache';
 import { callFunction } from '@/services/functions';
+import { deviceTimeZone } from '@/services/timeZone';
 import { installId } from '@/state/assistants';
 import { useSession } from '@/state/session';
 
 /** What the server needs to count this person's day. */
 export async function asker() {
-  const zone = getCalendars()[0].timeZone ?? '';
+  const zone = deviceTimeZone();
   return {
     // A phone set by hand can report a bare offset, which has no midnight of its own to follow.
     timeZone: isTimeZone(zone) ? zone : HAVANA,

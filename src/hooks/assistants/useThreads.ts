@@ -10,7 +10,7 @@ import { queryClient } from '@/services/cache';
 import { readDoc, readPage, type Page } from '@/services/database';
 import { toast } from '@/services/feedback';
 import { forgetGuestThread, keepGuestThread, useGuestThreads } from '@/state/assistants';
-import { useSession } from '@/state/session';
+import { useMemberId } from '@/state/session';
 
 // A thread carries its messages, so a page of them is kept short.
 const THREADS_A_PAGE = 5;
@@ -18,8 +18,6 @@ const THREADS = ['assistants', 'threads'];
 const threadKey = (id: string) => ['assistants', 'thread', id];
 
 export type ThreadHead = Pick<WithId<Thread>, 'id' | 'assistant' | 'cooking'>;
-
-const useMemberId = () => useSession(({ uid, account }) => account && uid);
 
 /** A member's threads, and those that a guest began on this phone. */
 export function useThreads() {

@@ -2,10 +2,10 @@ import { FOLLOWS_MAX, type Follow } from '@domain/blog/follow';
 import { HOUR } from '@domain/common/time';
 import { useRead } from '@/hooks/useRead';
 import { readList } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export function useFollowedIds() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: ['follows'],
     keep: 'private',

@@ -11,7 +11,7 @@ import {
   useUnsentCopies,
   type WorkingCopy,
 } from '@/state/postDrafts';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export interface MyPost extends WithId<Pick<Post, 'title' | 'status'>> {
   /** Missing while the server has no version of it. */
@@ -21,7 +21,7 @@ export interface MyPost extends WithId<Pick<Post, 'title' | 'status'>> {
 
 /** The member's posts in every state, with those that are only on this phone first. */
 export function useMyPosts() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   const unsent = useUnsentCopies();
   const read = usePagedRead({
     key: ['posts', 'mine'],
@@ -53,7 +53,7 @@ const storedCopyKey = (postId: string) => ['postToEdit', postId];
 
 /** The server's version of one of the member's posts, or null if it has none. */
 export function useStoredCopy(postId: string, enabled: boolean) {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: storedCopyKey(postId),
     keep: 'private',

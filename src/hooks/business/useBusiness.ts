@@ -1,7 +1,7 @@
 import { useCan } from '@/hooks/useAccess';
 import { useRead } from '@/hooks/useRead';
 import { readDoc, readDocIfAllowed, readList } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 import type { BusinessPage } from '@domain/business/page';
 import { QR_CODES_MAX, shortCode, type QrCode } from '@domain/business/qrCode';
 import type { QrStats } from '@domain/business/statistics';
@@ -11,7 +11,7 @@ import { SECOND } from '@domain/common/time';
 export const refresh = [['business']];
 
 export function useQrCodes() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: ['business', 'codes'],
     keep: 'private',
@@ -51,7 +51,7 @@ export function useQrStats(id: string) {
 }
 
 export function useBusinessPage() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: ['business', 'page'],
     keep: 'private',

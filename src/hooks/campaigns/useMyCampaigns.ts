@@ -6,10 +6,8 @@ import { IN_FILTER_MAX, type WithId } from '@domain/common/stored';
 import { usePagedRead, useRead } from '@/hooks/useRead';
 import { readDoc, readList, readPage } from '@/services/database';
 import { callFunction } from '@/services/functions';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 import { CAMPAIGNS } from './useCampaigns';
-
-const useUid = () => useSession((session) => session.uid);
 
 export function useMyCampaigns(pageSize = 10) {
   const uid = useUid();

@@ -2,7 +2,7 @@ import { CASES_MAX, type Case } from '@domain/cases/case';
 import type { WithId } from '@domain/common/stored';
 import { useRead } from '@/hooks/useRead';
 import { readList } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export const CASES = ['cases'];
 
@@ -10,7 +10,7 @@ export type TrackedCase = WithId<Case>;
 
 /** Oldest first, so that a new case appears right above the form that added it. */
 export function useCases() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: CASES,
     keep: 'private',

@@ -7,10 +7,10 @@ import { navigationRef } from '@/navigation/gate';
 import { queryClient } from '@/services/cache';
 import { callFunction } from '@/services/functions';
 import { thisDevice } from '@/services/notifications';
-import { useSession } from '@/state/session';
+import { useMemberId } from '@/state/session';
 
 export function useRegistration() {
-  const uid = useSession((session) => session.account && session.uid);
+  const uid = useMemberId();
   const { data, isError, refetch } = useQuery({
     ...FROM_THE_PHONE,
     queryKey: ['device', uid],

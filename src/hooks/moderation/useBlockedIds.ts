@@ -2,10 +2,10 @@ import { HOUR } from '@domain/common/time';
 import type { BlockList } from '@domain/moderation/members';
 import { useRead } from '@/hooks/useRead';
 import { readDoc } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export function useBlockedIds() {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return useRead({
     key: ['blocked'],
     keep: 'private',

@@ -2,7 +2,7 @@ import { useCan } from '@/hooks/useAccess';
 import { useRead } from '@/hooks/useRead';
 import { readDoc } from '@/services/database';
 import { refreshAccount } from '@/services/session';
-import { useSession } from '@/state/session';
+import { useSession, useUid } from '@/state/session';
 import { SECOND } from '@domain/common/time';
 import type { Plan } from '@domain/pro/purchase';
 
@@ -10,7 +10,7 @@ import type { Plan } from '@domain/pro/purchase';
 export const useIsPro = () => useCan('viewScanStatistics');
 
 export function usePlan(pollEvery?: number) {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   const proUntil = useSession((session) => session.account?.proUntil);
   return useRead({
     key: ['pro', 'plan', proUntil],

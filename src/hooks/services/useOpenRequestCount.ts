@@ -1,12 +1,12 @@
 import { OPEN_STATUSES } from '@domain/services/request';
 import { useRead } from '@/hooks/useRead';
 import { readCount } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 import { REQUEST_READS, SERVICE_REQUESTS } from './useRequests';
 
 /** Zero for a guest, and until it is known. */
 export function useOpenRequestCount(): number {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   const { data } = useRead({
     key: [...REQUEST_READS, 'openCount'],
     keep: 'private',

@@ -3,7 +3,7 @@ import type { RequestStatus, ServiceRequest } from '@domain/services/request';
 import { useCan } from '@/hooks/useAccess';
 import { usePagedRead, useRead } from '@/hooks/useRead';
 import { readCount, readDocIfAllowed, readPage } from '@/services/database';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export const SERVICE_REQUESTS = 'serviceRequests';
 export const REQUEST_READS = ['services'];
@@ -12,7 +12,7 @@ const PAGE_SIZE = 20;
 export type TrackedRequest = WithId<ServiceRequest>;
 
 export function useMyRequests({ enabled = true } = {}) {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   return usePagedRead<TrackedRequest>({
     key: [...REQUEST_READS, 'mine'],
     keep: 'private',

@@ -6,10 +6,10 @@ import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useEmailCode } from '@/hooks/account/useEmailCode';
 import type { ScreenProps } from '@/navigation/route';
-import { useSession } from '@/state/session';
+import { useSession, useUid } from '@/state/session';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
-  const uid = useSession((session) => session.uid);
+  const uid = useUid();
   const isMember = useSession((session) => session.account !== null);
   const { sent, send, forget } = useEmailCode();
   const [lastEmail, setLastEmail] = useState('');

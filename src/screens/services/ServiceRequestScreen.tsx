@@ -17,12 +17,12 @@ import { TitledCard } from '@/components/ui/TitledCard';
 import { useRequest } from '@/hooks/services/useRequests';
 import { useCan } from '@/hooks/useAccess';
 import type { ScreenProps } from '@/navigation/route';
-import { useSession } from '@/state/session';
+import { useUid } from '@/state/session';
 
 export function ServiceRequestScreen({ route }: ScreenProps<'ServiceRequest'>) {
   const { t } = useTranslation();
   const read = useRequest(route.params.requestId);
-  const isOwn = useSession((session) => session.uid) === read.data?.userId;
+  const isOwn = useUid() === read.data?.userId;
   const isStaff = useCan('moderate');
   return (
     <Screen
