@@ -1,18 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { calls } from '@domain/api/calls';
 import { COMMENT_MAX, type CommentTarget } from '@domain/comments/comment';
-import { Field } from '@/components/ui/Field';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { Input } from '@/components/ui/TextBox';
+import { MessageBox } from '@/components/ui/MessageBox';
 import { useAddComment } from '@/hooks/comments/useComments';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
 
 const COUNTER_FROM = 0.8 * COMMENT_MAX;
-const ONE_LINE = 24;
 
 interface Props {
   target: CommentTarget;
@@ -48,42 +44,25 @@ export function CommentComposer({ target, onChange }: Props) {
   const { body } = form.values;
   const error = form.touched.body && body ? form.errors.body : undefined;
   const counter = `${format.number(body.length)}/${format.number(COMMENT_MAX)}`;
-  const webLines = body.length > ONE_LINE || body.includes('\n') ? 3 : 1;
   return (
-    <Field label="" error={error} counter={body.length > COUNTER_FROM ? counter : undefined}>
-      <Row align="flex-end">
-        <Input
-          label={t('comments.label')}
-          placeholder={t('comments.placeholder')}
-          multiline
-          // A phone's box grows with its text; a browser's has to be told.
-          numberOfLines={Platform.OS === 'web' ? webLines : undefined}
-          readOnly={send.isBusy}
-          isWrong={!!error}
-          value={body}
-          // One id for each wording: sending the same text again is a retry.
-          onChangeText={(typed) =>
-            void form.setValues({ ...target, commentId: randomUUID(), body: typed })
-          }
-          boxStyle={styles.box}
-          style={styles.text}
-        />
-        <IconButton
-          variant="filled"
-          icon={send.isBusy ? 'timer-sand' : 'send'}
-          label={t('comments.send')}
-          disabled={send.isBusy}
-          onPress={body ? form.submitForm : send.allow}
-          style={[styles.send, send.isOffline && styles.offline]}
-        />
-      </Row>
-    </Field>
+    <MessageBox
+      label={t('comments.label')}
+      placeholder={t('comments.placeholder')}
+      readOnly={send.isBusy}
+      value={body}
+      // One id for each wording: sending the same text again is a retry.
+      onChangeText={(typed) =>
+        void form.setValues({ ...target, commentId: randomUUID(), body: typed })
+      }
+      error={error}
+      counter={body.length > COUNTER_FROM ? counter : undefined}
+      isOffline={send.isOffline}
+      button={{
+        icon: send.isBusy ? 'timer-sand' : 'send',
+        label: t('comments.send'),
+        disabled: send.isBusy,
+        onPress: body ? form.submitForm : send.allow,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  box: { flex: 1, borderRadius: 24 },
-  text: { maxHeight: 140 },
-  send: { width: 48, height: 48 },
-  offline: { opacity: 0.5 },
-});
