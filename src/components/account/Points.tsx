@@ -1,5 +1,6 @@
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 
@@ -12,9 +13,7 @@ interface Props {
 export function Points({ title, color, points }: Props) {
   return (
     <Stack>
-      <Text variant="subheading" role="heading">
-        {title}
-      </Text>
+      <SectionHeading>{title}</SectionHeading>
       {points.map(([icon, text]) => (
         <Row key={icon} gap={12} align="flex-start">
           <Icon name={icon} size={20} color={color} />

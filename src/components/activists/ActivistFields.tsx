@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 export function ActivistFields() {
   const { t } = useTranslation();
@@ -66,9 +66,7 @@ function SourceFields() {
   const [{ value: links }, , { setValue }] = useField<string[]>('sourceLinks');
   return (
     <Card>
-      <Text variant="subheading" role="heading">
-        {t('activists.entry.sources')}
-      </Text>
+      <SectionHeading>{t('activists.entry.sources')}</SectionHeading>
       {links.map((_, index) => (
         <TextField
           key={index}

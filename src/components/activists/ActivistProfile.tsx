@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Meta } from '@/components/ui/Meta';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/constants/layout';
 import { useFormat } from '@/hooks/useFormat';
@@ -42,9 +43,7 @@ export function ActivistProfile({ activist }: { activist: Activist }) {
           />
         </Stack>
       </Card>
-      <Text role="heading" variant="subheading">
-        {t('activists.entry.sources')}
-      </Text>
+      <SectionHeading>{t('activists.entry.sources')}</SectionHeading>
       <ListGroup>
         {activist.sourceLinks.map((link) => {
           const { hostname, pathname } = new URL(link);

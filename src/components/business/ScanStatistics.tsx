@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Chart } from '@/components/ui/Chart';
+import { DayRanges } from '@/components/ui/DayRanges';
 import { Meta } from '@/components/ui/Meta';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { ReadView } from '@/components/ui/ReadView';
-import { Segmented } from '@/components/ui/Segmented';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Stats } from '@/components/ui/Stats';
 import { Text } from '@/components/ui/Text';
@@ -73,11 +73,7 @@ function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
       <Text variant="strong" role="heading">
         {t('business.scans.perDay')}
       </Text>
-      <Segmented
-        options={SCAN_RANGES.map((count) => ({ value: count, label: t('common.days', { count }) }))}
-        value={range}
-        onChange={setRange}
-      />
+      <DayRanges ranges={SCAN_RANGES} value={range} onChange={setRange} />
       <Chart
         kind="bars"
         points={points}

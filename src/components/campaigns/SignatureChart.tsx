@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { sum } from '@domain/common/numbers';
 import { Card } from '@/components/ui/Card';
 import { Chart } from '@/components/ui/Chart';
+import { DayRanges } from '@/components/ui/DayRanges';
 import { Row } from '@/components/ui/Layout';
 import { ReadView } from '@/components/ui/ReadView';
-import { Segmented } from '@/components/ui/Segmented';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSignaturesByDay } from '@/hooks/campaigns/useMyCampaigns';
@@ -39,14 +39,7 @@ export function SignatureChart({ campaign }: OfCampaign) {
                 {total}
               </Text>
             </Row>
-            <Segmented
-              options={RANGES.map((value) => ({
-                value,
-                label: t('common.days', { count: value }),
-              }))}
-              value={range}
-              onChange={setRange}
-            />
+            <DayRanges ranges={RANGES} value={range} onChange={setRange} />
             <Chart
               kind="bars"
               points={points}

@@ -7,8 +7,8 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Meta } from '@/components/ui/Meta';
 import { MoreButton, ReadView } from '@/components/ui/ReadView';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Bone } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useComments } from '@/hooks/comments/useComments';
 import { useIsBlocked } from '@/hooks/moderation/useBlockedIds';
 import { CommentMenu } from './CommentMenu';
@@ -34,9 +34,9 @@ export function CommentsSection({ target, count, onChange }: Props) {
   return (
     <Stack gap={16}>
       {count !== undefined && (
-        <Text variant="subheading" role="heading">
+        <SectionHeading>
           {total > 0 ? t('comments.titleWithCount', { total }) : t('comments.title')}
-        </Text>
+        </SectionHeading>
       )}
       {read.data?.length === 0 ? (
         <Card inset flush>

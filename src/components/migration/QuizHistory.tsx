@@ -5,8 +5,8 @@ import { hasPassed, type QuizAttempt } from '@domain/migration/attempts';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { MoreButton, ReadView } from '@/components/ui/ReadView';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { PagedRead } from '@/hooks/useRead';
 import { useCivics } from '@/state/civics';
@@ -21,9 +21,7 @@ export function QuizHistory({
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="subheading" role="heading">
-        {t('migration.history.title')}
-      </Text>
+      <SectionHeading>{t('migration.history.title')}</SectionHeading>
       <ReadView
         read={read}
         skeleton={<SkeletonCards count={1} />}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useQuizStart } from '@/hooks/migration/useQuizStart';
 import { CivicsCard } from './CivicsCard';
@@ -79,11 +80,7 @@ export function QuizResult({
         </Stack>
       </Card>
       {children}
-      {hasMistakes && (
-        <Text variant="subheading" role="heading">
-          {t('migration.result.review')}
-        </Text>
-      )}
+      {hasMistakes && <SectionHeading>{t('migration.result.review')}</SectionHeading>}
       {CIVICS_BANKS[version]
         .filter(({ number }) => missed.includes(number))
         .map((item) => (

@@ -10,9 +10,9 @@ import { useIsPro } from '@/hooks/pro/usePlan';
 import { Benefits } from './Benefits';
 import { CheckoutAction } from './CheckoutAction';
 import { CheckoutNotice } from './CheckoutNotice';
-import { LegalLinks } from './LegalLinks';
 import { OfferCard } from './OfferCard';
 import { PlanCard } from './PlanCard';
+import { PurchaseTerms } from './PurchaseTerms';
 
 /** The offer, or the plan of someone who has it. `reason` says why they landed here. */
 export function Upgrade({ reason }: { reason?: string }) {
@@ -59,7 +59,7 @@ export function Upgrade({ reason }: { reason?: string }) {
         <Stack gap={10} aria-live="polite">
           <CheckoutNotice checkout={checkout} />
           {!isPro && <CheckoutAction checkout={checkout} />}
-          <LegalLinks />
+          <PurchaseTerms />
         </Stack>
       }
     >

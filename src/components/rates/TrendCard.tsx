@@ -12,7 +12,7 @@ import {
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Chart } from '@/components/ui/Chart';
-import { Segmented } from '@/components/ui/Segmented';
+import { DayRanges } from '@/components/ui/DayRanges';
 import { Text } from '@/components/ui/Text';
 import { useRateWords } from '@/hooks/rates/useRateWords';
 import { useFormat } from '@/hooks/useFormat';
@@ -34,11 +34,7 @@ export function TrendCard({ rates, currency }: { rates: InformalRates; currency:
     });
   return (
     <Card gap={8}>
-      <Segmented
-        options={RANGES.map((count) => ({ value: count, label: t('common.days', { count }) }))}
-        value={range}
-        onChange={setRange}
-      />
+      <DayRanges ranges={RANGES} value={range} onChange={setRange} />
       {summary ? (
         <>
           <Chart

@@ -1,13 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { Card } from './Card';
-import { Text } from './Text';
+import { SectionHeading } from './SectionHeading';
 
 export function TitledCard({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <Card>
-      <Text variant="subheading" role="heading">
-        {title}
-      </Text>
+      <SectionHeading>{title}</SectionHeading>
       {children}
     </Card>
   );

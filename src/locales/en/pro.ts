@@ -16,8 +16,6 @@ export const pro: typeof spanish = {
   ifYouLeave: 'If you leave, your codes keep working and your page stays online.',
   freeForAll: 'News and campaigns are free for everyone.',
   renewalTerms: 'Renews automatically every month at {{price}}. Cancel in your store at any time.',
-  terms: 'Terms',
-  privacy: 'Privacy',
   buy: 'Go Pro',
   renew: 'Renew Pro',
   restore: 'Restore purchase',

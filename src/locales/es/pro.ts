@@ -18,8 +18,6 @@ export const pro = {
   freeForAll: 'Las noticias y las campañas son gratis para todos.',
   renewalTerms:
     'Se renueva automáticamente cada mes por {{price}}. Cancela en tu tienda cuando quieras.',
-  terms: 'Términos',
-  privacy: 'Privacidad',
   buy: 'Hazte Pro',
   renew: 'Renovar Pro',
   restore: 'Restaurar compra',

@@ -8,6 +8,7 @@ import { Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListRow';
 import { MoreButton, ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Tile, TileGrid } from '@/components/ui/Tile';
 import { useAllowance } from '@/hooks/assistants/useAllowance';
@@ -57,9 +58,7 @@ export function AssistantsScreen({ navigation }: ScreenProps<'Assistants'>) {
           onPress={() => navigation.navigate('Guides')}
         />
       </TileGrid>
-      <Text variant="subheading" role="heading" style={styles.section}>
-        {t('assistants.threads.title')}
-      </Text>
+      <SectionHeading style={styles.section}>{t('assistants.threads.title')}</SectionHeading>
       <ReadView
         read={threads}
         empty={{

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { isWritten, useGuides } from '@/hooks/assistants/useGuides';
 import { useWording } from '@/hooks/assistants/useWording';
@@ -64,9 +65,7 @@ export function GuideScreen({ navigation, route }: ScreenProps<'Guide'>) {
       )}
       {related.length > 0 && (
         <>
-          <Text variant="subheading" role="heading">
-            {t('assistants.guides.related')}
-          </Text>
+          <SectionHeading>{t('assistants.guides.related')}</SectionHeading>
           <ListGroup>
             {related.map(({ id, [language]: { question } }) => (
               <ListRow

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { PagedList } from '@/components/ui/PagedList';
 import { ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/account/useProfile';
 import { usePostsBy } from '@/hooks/blog/usePosts';
@@ -68,9 +69,7 @@ export function AuthorScreen({ route }: ScreenProps<'Author'>) {
               </Card>
             ) : null}
             <FollowButton authorId={authorId} isMain />
-            <Text variant="subheading" role="heading">
-              {t('blog.posts')}
-            </Text>
+            <SectionHeading>{t('blog.posts')}</SectionHeading>
           </>
         }
         renderItem={(post) => <PostCard post={post} />}

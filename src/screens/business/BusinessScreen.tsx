@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { useBusinessPage, useQrCodes } from '@/hooks/business/useBusiness';
 import { useIsPro } from '@/hooks/pro/usePlan';
 
@@ -53,9 +53,7 @@ function Dashboard() {
           }}
         />
       )}
-      <Text variant="subheading" role="heading">
-        {t('business.page.title')}
-      </Text>
+      <SectionHeading>{t('business.page.title')}</SectionHeading>
       {page.data === null ? (
         <PromptCard
           icon="web"
@@ -72,9 +70,7 @@ function Dashboard() {
           {(stored) => <PageCard page={stored} />}
         </ReadView>
       )}
-      <Text variant="subheading" role="heading">
-        {t('business.code.all')}
-      </Text>
+      <SectionHeading>{t('business.code.all')}</SectionHeading>
       <QrCodeList />
     </Screen>
   );
