@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Queue } from '@/components/moderation/queue';
+import { RemoveButton } from '@/components/moderation/RemoveButton';
 import { ReportedQueue } from '@/components/moderation/ReportedQueue';
-import { Button } from '@/components/ui/Button';
 import { countReported } from '@/hooks/moderation/useStaffWork';
 import { RemovePostSheet } from './RemovePostSheet';
 
@@ -16,15 +16,7 @@ function ReportedPosts() {
       <ReportedQueue
         kind="post"
         onOpen={({ targetId }) => navigation.navigate('Post', { postId: targetId })}
-        renderActions={({ targetId }) => (
-          <Button
-            grow
-            variant="danger"
-            icon="close"
-            label={t('moderation.queue.remove')}
-            onPress={() => setRemovingId(targetId)}
-          />
-        )}
+        renderActions={({ targetId }) => <RemoveButton onPress={() => setRemovingId(targetId)} />}
       />
       {removingId && (
         <RemovePostSheet postId={removingId} onClose={() => setRemovingId(undefined)} />

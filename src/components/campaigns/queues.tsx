@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { caughtUp } from '@/components/moderation/caughtUp';
 import type { Queue } from '@/components/moderation/queue';
+import { RemoveButton } from '@/components/moderation/RemoveButton';
 import { ReportedQueue } from '@/components/moderation/ReportedQueue';
-import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import {
@@ -22,12 +23,7 @@ function PendingCampaigns() {
   return (
     <PagedList
       read={useReviewQueue()}
-      empty={{
-        icon: 'check-all',
-        tone: 'success',
-        title: t('moderation.queue.emptyTitle'),
-        message: t('campaigns.review.none'),
-      }}
+      empty={caughtUp(t, t('campaigns.review.none'))}
       renderItem={(item) => <ReviewCard key={item.id} item={item} />}
     />
   );
@@ -43,13 +39,7 @@ function ReportedCampaigns() {
         kind="campaign"
         onOpen={({ targetId }) => navigation.navigate('Campaign', { campaignId: targetId })}
         renderActions={({ targetId: id, title }) => (
-          <Button
-            grow
-            variant="danger"
-            icon="close"
-            label={t('moderation.queue.remove')}
-            onPress={() => setChosen({ id, title })}
-          />
+          <RemoveButton onPress={() => setChosen({ id, title })} />
         )}
       />
       {chosen && (
@@ -66,12 +56,7 @@ function Bursts() {
   return (
     <PagedList
       read={useBursts()}
-      empty={{
-        icon: 'check-all',
-        tone: 'success',
-        title: t('moderation.queue.emptyTitle'),
-        message: t('campaigns.audit.noBursts'),
-      }}
+      empty={caughtUp(t, t('campaigns.audit.noBursts'))}
       renderItem={({ id, title, startsAt, fromNewAccounts }) => (
         <ListGroup>
           <ListRow

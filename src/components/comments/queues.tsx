@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hidesTarget, type ReportGroup } from '@domain/moderation/reports';
 import type { Queue } from '@/components/moderation/queue';
+import { RemoveButton } from '@/components/moderation/RemoveButton';
 import { ReportedQueue } from '@/components/moderation/ReportedQueue';
 import { Button } from '@/components/ui/Button';
 import { countReported } from '@/hooks/moderation/useStaffWork';
@@ -19,13 +20,7 @@ function Verdict({ group }: { group: ReportGroup }) {
   });
   return (
     <>
-      <Button
-        grow
-        variant="danger"
-        icon="close"
-        label={t('moderation.queue.remove')}
-        onPress={() => setIsRemoving(true)}
-      />
+      <RemoveButton onPress={() => setIsRemoving(true)} />
       <Button
         grow
         icon="check"

@@ -6,6 +6,7 @@ import { confirm } from '@/components/ui/confirm';
 import { PagedList } from '@/components/ui/PagedList';
 import { useReportGroups } from '@/hooks/moderation/useStaffWork';
 import { useCall } from '@/hooks/useWrite';
+import { caughtUp } from './caughtUp';
 import { ReportCard } from './ReportCard';
 
 interface Props {
@@ -25,12 +26,7 @@ export function ReportedQueue({ kind, header, onOpen, titleOf, renderActions }: 
     <PagedList
       read={useReportGroups(kind)}
       header={header}
-      empty={{
-        icon: 'check-all',
-        tone: 'success',
-        title: t('moderation.queue.emptyTitle'),
-        message: t('moderation.queue.emptyMessage'),
-      }}
+      empty={caughtUp(t, t('moderation.queue.emptyMessage'))}
       renderItem={(group) => (
         // The key keeps a recycled row from carrying its open sheet over to another report.
         <ReportCard

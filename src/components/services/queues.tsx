@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { caughtUp } from '@/components/moderation/caughtUp';
 import type { Queue } from '@/components/moderation/queue';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -31,12 +32,7 @@ function RequestQueue() {
     <PagedList
       read={useRequestQueue(PILES[pile])}
       header={<Chips options={options} value={pile} onChange={setPile} />}
-      empty={{
-        icon: 'check-all',
-        tone: 'success',
-        title: t('services.staff.emptyTitle'),
-        message: t('services.staff.emptyMessage'),
-      }}
+      empty={caughtUp(t, t('services.staff.emptyMessage'))}
       renderItem={(request) => <QueuedRequest request={request} />}
     />
   );

@@ -196,7 +196,6 @@ export const services: typeof spanish = {
   },
   staff: {
     piles: { waiting: 'To do', inProgress: 'In progress', needsInfo: 'Awaiting an answer' },
-    emptyTitle: 'All caught up',
     emptyMessage: 'There are no requests on this list.',
     deadline: 'Due {{day}}',
     open: 'Open',

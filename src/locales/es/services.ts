@@ -199,7 +199,6 @@ export const services = {
   },
   staff: {
     piles: { waiting: 'Por atender', inProgress: 'En curso', needsInfo: 'Esperan respuesta' },
-    emptyTitle: 'Todo al día',
     emptyMessage: 'No hay solicitudes en esta lista.',
     deadline: 'Para el {{day}}',
     open: 'Abrir',
