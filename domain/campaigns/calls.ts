@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { contract, reply } from '../api/contract';
 import { day, documentId, line, requestId } from '../common/schemas';
-import type { WithId } from '../common/stored';
+import type { PageOf, WithId } from '../common/stored';
 import { DAY, type Day } from '../common/time';
 import { CATEGORIES, type Campaign } from './campaign';
 import { goal, proposal, TITLE_MAX, updateText } from './proposal';
@@ -38,7 +38,7 @@ export const campaignsCalls = {
       category: z.enum(CATEGORIES).nullish(),
       after: documentId.nullish(),
     }),
-    output: reply<{ items: WithId<Campaign>[]; next: string | null }>(),
+    output: reply<PageOf<WithId<Campaign>, string>>(),
   }),
   findSimilarCampaigns: contract({
     needs: 'read',
@@ -48,10 +48,7 @@ export const campaignsCalls = {
   listShownNames: contract({
     needs: 'read',
     input: oneCampaign.extend({ after: z.tuple([day, documentId]).nullish() }),
-    output: reply<{
-      items: { id: string; name: string; day: Day }[];
-      next: [Day, string] | null;
-    }>(),
+    output: reply<PageOf<{ id: string; name: string; day: Day }, [Day, string]>>(),
   }),
 
   startCampaign: contract({
@@ -84,7 +81,7 @@ export const campaignsCalls = {
   listCampaignsToReview: contract({
     needs: 'moderate',
     input: z.object({ after: z.tuple([z.number(), documentId]).nullish() }),
-    output: reply<{ items: ReviewItem[]; next: [number, string] | null }>(),
+    output: reply<PageOf<ReviewItem, [number, string]>>(),
   }),
   moderateCampaign: contract({
     needs: 'moderate',

@@ -1,6 +1,12 @@
 /** A stored document together with its id. */
 export type WithId<T> = T & { id: string };
 
+export interface PageOf<Item, Next> {
+  items: Item[];
+  /** Where the following page starts. Null on the last. */
+  next: Next | null;
+}
+
 /** Firestore matches at most this many values in one `in` filter. */
 export const IN_FILTER_MAX = 30;
 

@@ -1,4 +1,4 @@
-import type { WithId } from '../common/stored';
+import type { PageOf, WithId } from '../common/stored';
 
 /** The kinds of notice. Each can be muted on the phone. */
 export const NOTICE_AREAS = ['campaigns', 'blog', 'services', 'pro', 'moderation'] as const;
@@ -24,10 +24,7 @@ export interface InboxItem extends WithId<Notice> {
 
 export type InboxCursor = Pick<InboxItem, 'at' | 'id'>;
 
-export interface InboxPage {
-  items: InboxItem[];
-  next: InboxCursor | null;
-}
+export type InboxPage = PageOf<InboxItem, InboxCursor>;
 
 export const INBOX_PAGE_SIZE = 20;
 export const NOTICE_KEPT_DAYS = 180;

@@ -13,7 +13,7 @@ import {
   type WhereFilterOp,
 } from 'firebase/firestore/lite';
 import { problemOf } from '@domain/api/problem';
-import type { WithId } from '@domain/common/stored';
+import type { PageOf, WithId } from '@domain/common/stored';
 import { firestore } from './firebase';
 import { reach } from './transport';
 
@@ -29,10 +29,7 @@ export interface Listing {
 /** The last item's sort values and id. Being plain data, it survives in the cache. */
 export type Cursor = unknown[];
 
-export interface Page<Item, Next = Cursor> {
-  items: Item[];
-  next: Next | null;
-}
+export type Page<Item, Next = Cursor> = PageOf<Item, Next>;
 
 const matching = (path: string, filters: Filter[] = []) =>
   query(collection(firestore, path), ...filters.map((filter) => where(...filter)));
