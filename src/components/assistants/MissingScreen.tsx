@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { MissingState } from '@/components/ui/MissingState';
 import { Screen } from '@/components/ui/Screen';
 
 /** For a link to an assistant or a guide that this build does not have. */
@@ -9,10 +9,7 @@ export function MissingScreen() {
   const navigation = useNavigation();
   return (
     <Screen title={t('assistants.title')}>
-      <EmptyState
-        icon="text-box-search-outline"
-        title={t('common.missing')}
-        message={t('common.problems.notFound')}
+      <MissingState
         action={{
           label: t('assistants.guides.browse'),
           onPress: () => navigation.navigate('Guides'),

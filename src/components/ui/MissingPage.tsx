@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from './EmptyState';
+import { MissingState } from './MissingState';
 import { Screen } from './Screen';
 
 /** The whole screen for a link that names something this build does not hold. */
@@ -9,10 +9,8 @@ export function MissingPage() {
   const navigation = useNavigation();
   return (
     <Screen title="Orillas">
-      <EmptyState
+      <MissingState
         icon="map-marker-question-outline"
-        title={t('common.missing')}
-        message={t('common.problems.notFound')}
         action={{
           label: t('common.goHome'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),

@@ -5,6 +5,7 @@ import type { PagedRead, Read } from '@/hooks/useRead';
 import { explain } from '@/locales';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { MissingState } from './MissingState';
 import { SkeletonCards } from './Skeleton';
 
 export interface ReadStates {
@@ -47,14 +48,7 @@ export function ReadView<Data>({
     );
   }
   if (data !== undefined) {
-    return (
-      <EmptyState
-        icon="text-box-search-outline"
-        title={t('common.missing')}
-        message={t('common.problems.notFound')}
-        {...empty}
-      />
-    );
+    return <MissingState {...empty} />;
   }
   if (!read.isPaused) return skeleton;
   return (
