@@ -57,6 +57,8 @@ export const terms = z
 /** The form's two steps. Each is checked whole, whatever the other holds. */
 export const proposal = cause.and(terms);
 export type Proposal = z.output<typeof proposal>;
+/** As the form holds it, before any check. */
+export type TypedProposal = Required<z.input<typeof proposal>>;
 
 export function textOf(proposed: Proposal, ownName: string): CampaignText {
   const { namesPerson, hasConsent, usesAlias, alias, ...text } = proposed;

@@ -9,7 +9,10 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDeadline } from '@/hooks/campaigns/useDeadline';
-import { CampaignCover, CampaignProgress, StatusPill, type OfCampaign } from './CampaignParts';
+import { CampaignCover } from './CampaignCover';
+import { CampaignProgress } from './CampaignProgress';
+import type { OfCampaign } from './props';
+import { StatusPill } from './StatusPill';
 
 export function CampaignCard({
   campaign,

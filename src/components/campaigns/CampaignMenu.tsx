@@ -6,7 +6,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOwnership } from '@/hooks/campaigns/useMyCampaigns';
 import { useCan } from '@/hooks/useAccess';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 import { RejectSheet } from './RejectSheet';
 
 export function CampaignMenu({ campaign }: OfCampaign) {

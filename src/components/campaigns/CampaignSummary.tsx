@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useDeadline } from '@/hooks/campaigns/useDeadline';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { CampaignProgress, StatusPill } from './CampaignParts';
+import { CampaignProgress } from './CampaignProgress';
+import { StatusPill } from './StatusPill';
 
 /** The head of a campaign, alike in the preview and once published. */
 export function CampaignSummary({ campaign }: { campaign: Campaign }) {

@@ -7,7 +7,7 @@ import { MoreButton, ReadView } from '@/components/ui/ReadView';
 import { Text } from '@/components/ui/Text';
 import { useCampaignUpdates, useShownNames } from '@/hooks/campaigns/useCampaigns';
 import { useFormat } from '@/hooks/useFormat';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 
 export function UpdatesTab({ campaign }: OfCampaign) {
   const { t } = useTranslation();

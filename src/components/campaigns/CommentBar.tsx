@@ -3,7 +3,7 @@ import { CommentComposer } from '@/components/comments/CommentComposer';
 import { Callout } from '@/components/ui/Callout';
 import { Meta } from '@/components/ui/Meta';
 import { useOwnership } from '@/hooks/campaigns/useMyCampaigns';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 
 export function CommentBar({ campaign }: OfCampaign) {
   const { t } = useTranslation();

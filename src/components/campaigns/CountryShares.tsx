@@ -5,7 +5,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 
 export function CountryShares({ campaign: { countries, signatureCount } }: OfCampaign) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Meta } from '@/components/ui/Meta';
 import { Text } from '@/components/ui/Text';
 import { useCampaignList } from '@/hooks/campaigns/useCampaigns';
 import { useNow } from '@/hooks/useNow';
-import { CampaignProgress } from './CampaignParts';
+import { CampaignProgress } from './CampaignProgress';
 
 /** The campaign that is trending most, for Home. */
 export function FeaturedCampaign() {

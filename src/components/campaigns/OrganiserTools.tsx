@@ -12,8 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useCall, useWrite } from '@/hooks/useWrite';
 import { transfer } from '@/services/files';
 import { shareFile } from '@/services/shareFile';
-import type { OfCampaign } from './CampaignParts';
-import { RaiseGoalSheet, UpdateSheet } from './OrganiserSheets';
+import type { OfCampaign } from './props';
+import { RaiseGoalSheet } from './RaiseGoalSheet';
+import { UpdateSheet } from './UpdateSheet';
 
 function DeliveryButton({ campaign, kind }: OfCampaign & { kind: keyof typeof DELIVERY_TYPES }) {
   const { t } = useTranslation();

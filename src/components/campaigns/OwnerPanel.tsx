@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Layout';
 import { CAMPAIGNS } from '@/hooks/campaigns/useCampaigns';
 import { useOwnership } from '@/hooks/campaigns/useMyCampaigns';
 import { useCall } from '@/hooks/useWrite';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 import { RejectionNote } from './RejectSheet';
 
 /** Tells the organiser where the campaign stands and what they can do. Others see nothing. */

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cause, proposal, terms } from '@domain/campaigns/proposal';
+import { cause, proposal, terms, type TypedProposal } from '@domain/campaigns/proposal';
 import type { Rejection } from '@domain/campaigns/review';
 import { Form } from '@/components/forms/fields';
 import { Button } from '@/components/ui/Button';
@@ -17,8 +17,10 @@ import { useStepBack } from '@/hooks/useStepBack';
 import { useCall } from '@/hooks/useWrite';
 import { haptic, toast } from '@/services/feedback';
 import { useDrafts } from '@/state/drafts';
-import { CauseStep, PreviewStep, TermsStep, type TypedProposal } from './ProposalSteps';
+import { CauseStep } from './CauseStep';
+import { PreviewStep } from './PreviewStep';
 import { RejectionNote } from './RejectSheet';
+import { TermsStep } from './TermsStep';
 
 const BLANK: TypedProposal = {
   title: '',

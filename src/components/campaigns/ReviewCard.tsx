@@ -16,9 +16,11 @@ import { useDeadline } from '@/hooks/campaigns/useDeadline';
 import { useFormat } from '@/hooks/useFormat';
 import { useCall } from '@/hooks/useWrite';
 import { confirm } from '@/components/ui/confirm';
-import { CampaignCover, StatusPill, type OfCampaign } from './CampaignParts';
+import { CampaignCover } from './CampaignCover';
 import { CampaignCause } from './CampaignSummary';
+import type { OfCampaign } from './props';
 import { RejectionNote, RejectSheet } from './RejectSheet';
+import { StatusPill } from './StatusPill';
 
 function ReviewButtons({ campaign }: OfCampaign) {
   const { t } = useTranslation();

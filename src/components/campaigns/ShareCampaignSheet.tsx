@@ -6,7 +6,9 @@ import { ShareCardSheet } from '@/components/ui/ShareCardSheet';
 import { Text } from '@/components/ui/Text';
 import { publicUrl } from '@/services/settings';
 import { shareLink } from '@/services/shareLink';
-import { CampaignCover, CampaignProgress, type OfCampaign } from './CampaignParts';
+import { CampaignCover } from './CampaignCover';
+import { CampaignProgress } from './CampaignProgress';
+import type { OfCampaign } from './props';
 
 /** It says nothing of whoever shares it. */
 export function CampaignPoster({ campaign }: OfCampaign) {

@@ -13,7 +13,7 @@ import { useForm } from '@/hooks/useForm';
 import { useCall } from '@/hooks/useWrite';
 import { haptic, toast } from '@/services/feedback';
 import { useSession } from '@/state/session';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 
 export function SignSheet({ campaign, onClose }: OfCampaign & { onClose(): void }) {
   const { t } = useTranslation();

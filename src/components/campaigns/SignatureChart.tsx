@@ -10,7 +10,7 @@ import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSignaturesByDay } from '@/hooks/campaigns/useMyCampaigns';
 import { useFormat } from '@/hooks/useFormat';
-import type { OfCampaign } from './CampaignParts';
+import type { OfCampaign } from './props';
 
 const RANGES = [7, 30, 90];
 

@@ -6,8 +6,8 @@ import { Row } from '@/components/ui/Layout';
 import { useDeadline } from '@/hooks/campaigns/useDeadline';
 import { useMySignaturesOn } from '@/hooks/campaigns/useMyCampaigns';
 import { useCall } from '@/hooks/useWrite';
-import type { OfCampaign } from './CampaignParts';
 import { MySignatureSheet } from './MySignatureSheet';
+import type { OfCampaign } from './props';
 import { ShareCampaignSheet } from './ShareCampaignSheet';
 import { SignSheet } from './SignSheet';
 

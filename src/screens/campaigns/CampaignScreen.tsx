@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isPublic } from '@domain/campaigns/campaign';
+import { CampaignCover } from '@/components/campaigns/CampaignCover';
 import { CampaignMenu } from '@/components/campaigns/CampaignMenu';
-import { CampaignCover } from '@/components/campaigns/CampaignParts';
 import { CampaignCause, CampaignSummary } from '@/components/campaigns/CampaignSummary';
 import { NamesTab, UpdatesTab } from '@/components/campaigns/CampaignTabs';
 import { CommentBar } from '@/components/campaigns/CommentBar';

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import {
-  CampaignProgress,
-  StatusPill,
-  type OfCampaign,
-} from '@/components/campaigns/CampaignParts';
+import { CampaignProgress } from '@/components/campaigns/CampaignProgress';
 import { CountryShares } from '@/components/campaigns/CountryShares';
 import { OrganiserTools } from '@/components/campaigns/OrganiserTools';
+import type { OfCampaign } from '@/components/campaigns/props';
 import { SignatureChart } from '@/components/campaigns/SignatureChart';
+import { StatusPill } from '@/components/campaigns/StatusPill';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Meta } from '@/components/ui/Meta';

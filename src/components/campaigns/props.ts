@@ -1,0 +1,6 @@
+import type { Campaign } from '@domain/campaigns/campaign';
+import type { WithId } from '@domain/common/stored';
+
+export interface OfCampaign {
+  campaign: WithId<Campaign>;
+}
