@@ -4,6 +4,8 @@ import type { Notice } from '@domain/inbox/notice';
 import type { Writer } from '../platform/firebase';
 import { audienceOf, inboxes, notices } from './store';
 
+// Each exported function adds exactly one write to its caller's commit.
+
 const noticeAt = (topic: string, key: string) =>
   notices.doc(createHash('sha256').update(`${topic}\n${key}`).digest('hex').slice(0, 32));
 

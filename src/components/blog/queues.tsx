@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Queue } from '@/components/moderation/queue';
 import { RemoveButton } from '@/components/moderation/RemoveButton';
 import { ReportedQueue } from '@/components/moderation/ReportedQueue';
@@ -8,7 +7,6 @@ import { countReported } from '@/hooks/moderation/useStaffWork';
 import { RemovePostSheet } from './RemovePostSheet';
 
 function ReportedPosts() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [removingId, setRemovingId] = useState<string>();
   return (

@@ -30,7 +30,6 @@ function PendingCampaigns() {
 }
 
 function ReportedCampaigns() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [chosen, setChosen] = useState<{ id: string; title: string }>();
   return (

@@ -14,12 +14,12 @@ interface Props {
   unit: string;
   /** What the chart says, for screen readers. */
   summary: string;
-  height?: number;
 }
 
+const HEIGHT = 190;
 const MOST_LABELLED_BARS = 8;
 
-export function Chart({ kind, points, unit, summary, height = 190 }: Props) {
+export function Chart({ kind, points, unit, summary }: Props) {
   const colors = useColors();
   const format = useFormat();
   const [width, setWidth] = useState(0);
@@ -37,7 +37,7 @@ export function Chart({ kind, points, unit, summary, height = 190 }: Props) {
       },
     ],
     width,
-    height,
+    height: HEIGHT,
     tooltip: true,
     accessibilityLabel: summary,
     formatYLabel: (value: number) => format.number(value),
@@ -59,7 +59,7 @@ export function Chart({ kind, points, unit, summary, height = 190 }: Props) {
   };
   return (
     <View
-      style={{ height, overflow: 'hidden' }}
+      style={{ height: HEIGHT, overflow: 'hidden' }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && kind === 'line' && (
