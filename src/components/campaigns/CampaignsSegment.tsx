@@ -7,12 +7,8 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PagedList } from '@/components/ui/PagedList';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { SearchBox } from '@/components/ui/TextBox';
-import {
-  ORDERS,
-  useCampaignList,
-  useCampaignSearch,
-  type Order,
-} from '@/hooks/campaigns/useCampaigns';
+import { ORDERS, useCampaignList, type Order } from '@/hooks/campaigns/useCampaigns';
+import { useCampaignSearch } from '@/hooks/campaigns/useCampaignSearch';
 import { useMySignaturesOn } from '@/hooks/campaigns/useMyCampaigns';
 import { useStartCampaign } from '@/hooks/campaigns/useStartCampaign';
 import { CampaignCard } from './CampaignCard';

@@ -6,7 +6,7 @@ import { PhotoField } from '@/components/files/PhotoField';
 import { CheckboxField, SelectField, TextField, ToggleField } from '@/components/forms/fields';
 import { Card } from '@/components/ui/Card';
 import { Meta } from '@/components/ui/Meta';
-import { useSimilarCampaigns } from '@/hooks/campaigns/useCampaigns';
+import { useSimilarCampaigns } from '@/hooks/campaigns/useCampaignSearch';
 import { CampaignRow } from './CampaignCard';
 
 export function CauseStep() {

@@ -1,11 +1,9 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { campaignPath, type Campaign, type Category } from '@domain/campaigns/campaign';
-import { TITLE_MAX, type CampaignUpdate } from '@domain/campaigns/proposal';
-import { searchTerms } from '@domain/common/search';
+import type { CampaignUpdate } from '@domain/campaigns/proposal';
 import type { WithId } from '@domain/common/stored';
 import { SECOND, type Day } from '@domain/common/time';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { useSettled } from '@/hooks/useSettled';
 import { queryClient } from '@/services/cache';
 import {
   readDocIfAllowed,
@@ -48,32 +46,6 @@ export function useCampaignList(order: Order, category: Category | null, pageSiz
     key: [...CAMPAIGNS, 'list', order, category, pageSize],
     keep: 'public',
     load: (after) => readPage<Campaign>('campaigns', listing(order, category, pageSize), after),
-  });
-}
-
-function useSettledTerms(typed: string): string {
-  return useSettled(searchTerms(typed).join(' ').slice(0, TITLE_MAX), 500);
-}
-
-/** Null until there is a word to look for. */
-export function useCampaignSearch(typed: string, category: Category | null) {
-  const search = useSettledTerms(typed);
-  const read = usePagedRead({
-    key: [...CAMPAIGNS, 'list', 'search', category, search],
-    keep: 'passing',
-    enabled: search !== '',
-    load: (after: string | null) => callFunction('searchCampaigns', { search, category, after }),
-  });
-  return search ? read : null;
-}
-
-export function useSimilarCampaigns(typed: string) {
-  const title = useSettledTerms(typed);
-  return useRead({
-    key: [...CAMPAIGNS, 'similar', title],
-    keep: 'passing',
-    enabled: title !== '',
-    load: () => callFunction('findSimilarCampaigns', { title }),
   });
 }
 
