@@ -15,13 +15,12 @@ import { SearchBox } from './TextBox';
 
 const MOST_WITHOUT_SEARCH = 12;
 
-export type SelectProps<Value> = Picking<Value> & FieldProps & { placeholder?: string };
+export type SelectProps<Value> = Picking<Value> & FieldProps;
 
 export function Select<Value extends string>({
   options,
   value,
   onChange,
-  placeholder,
   ...field
 }: SelectProps<Value>) {
   const { t } = useTranslation();
@@ -79,7 +78,7 @@ export function Select<Value extends string>({
         <PickerButton
           {...field}
           chosen={options.find((option) => option.value === value)?.label}
-          placeholder={placeholder ?? t('common.choose')}
+          placeholder={t('common.choose')}
           icon="chevron-down"
           onPress={open}
         />
