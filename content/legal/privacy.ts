@@ -49,7 +49,7 @@ export const privacy: Localized<LegalPage> = {
         heading: 'Pro y negocios',
         paragraphs: [
           'La tienda cobra, y nunca vemos tu tarjeta. Guardamos el identificador de la compra, su estado y su vencimiento.',
-          'Lo que pones en tu página de negocio es público. De quien escanea un código QR guardamos la hora y, si se conoce, el país; nunca su dirección de red.',
+          'Lo que pones en tu página de negocio es público. Si la borras, guardamos un año una huella de su dirección para que nadie la ocupe, o para siempre si un moderador la desactivó. De quien escanea un código QR guardamos la hora y, si se conoce, el país; nunca su dirección de red.',
         ],
       },
       {
@@ -143,7 +143,7 @@ export const privacy: Localized<LegalPage> = {
         heading: 'Pro and business',
         paragraphs: [
           "The store takes the payment, and we never see your card. We keep the purchase's identifier, state and expiry.",
-          'What you put on your business page is public. Of someone who scans a QR code we keep the time and, if known, the country; never their network address.',
+          'What you put on your business page is public. If you delete it, we keep a fingerprint of its address for a year so that nobody takes it, or for good if a moderator disabled it. Of someone who scans a QR code we keep the time and, if known, the country; never their network address.',
         ],
       },
       {

@@ -1,8 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { i18n } from '@/locales';
-import { toast } from './feedback';
+import { copyText } from './clipboard';
 
 export async function shareLink(message: string, url: string): Promise<void> {
-  await setStringAsync(`${message}\n${url}`);
-  toast(i18n.t('common.linkCopied'));
+  await copyText(`${message}\n${url}`, i18n.t('common.linkCopied'));
 }

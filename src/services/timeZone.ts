@@ -1,6 +1,8 @@
 import { getCalendars } from 'expo-localization';
-import { HAVANA } from '@domain/common/time';
+import { HAVANA, isTimeZone } from '@domain/common/time';
 
 export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? HAVANA;
+  const zone = getCalendars()[0].timeZone;
+  // A phone set by hand can report a bare offset, which the server would refuse.
+  return zone && isTimeZone(zone) ? zone : HAVANA;
 }

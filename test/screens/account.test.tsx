@@ -227,6 +227,3 @@ describe('the app lock', () => {
     await sees(/Necesita un teléfono con huella/);
   });
 });
-
-// Unmounting the app queues the toast's hand-over, which must run before Jest tears down.
-afterAll(() => new Promise((resolve) => setTimeout(resolve)));

@@ -1,6 +1,5 @@
 import { assistantQuota } from '@domain/access/table';
 import type { Allowance } from '@domain/assistants/quota';
-import { HAVANA, isTimeZone } from '@domain/common/time';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
 import { queryClient } from '@/services/cache';
@@ -11,10 +10,8 @@ import { useSession } from '@/state/session';
 
 /** What the server needs to count this person's day. */
 export async function asker() {
-  const zone = deviceTimeZone();
   return {
-    // A phone set by hand can report a bare offset, which has no midnight of its own to follow.
-    timeZone: isTimeZone(zone) ? zone : HAVANA,
+    timeZone: deviceTimeZone(),
     installId: useSession.getState().account ? null : await installId(),
   };
 }
