@@ -1,5 +1,10 @@
 // npm test [-- LAYER [arguments for that layer's tool]]
 import { buildWeb, withApp, withEmulators } from './support/stacks';
+import { execFile } from 'node:child_process';
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { main, run, runScript } from '../scripts/commands';
 
 const vitest = (project, args) => run('vitest', ['run', `--project=${project}`, ...args]);
@@ -28,17 +33,39 @@ const tools = {
   serve: () => withApp((url) => new Promise(() => console.log(`Serving ${url}`))),
 };
 
+/** Runs a layer in a process of its own, and prints its output in one piece. */
+async function runLayer(layer) {
+  console.log(`Running ${layer}…`);
+  const startedAt = Date.now();
+  // The release clears Metro's cache, which must not be the one that the journeys are using.
+  const env = {
+    ...process.env,
+    ...(layer === 'release' && { TMPDIR: mkdtempSync(join(tmpdir(), 'release')) }),
+  };
+  const {
+    code = 0,
+    stdout,
+    stderr,
+  } = await promisify(execFile)(process.execPath, ['--import', 'tsx', 'test/run.ts', layer], {
+    env,
+    maxBuffer: Infinity,
+  }).catch((failure) => failure);
+  console.log(`\n=== ${layer}\n${stdout}${stderr}`);
+  return { layer, passed: code === 0, seconds: Math.round((Date.now() - startedAt) / 1000) };
+}
+
 async function runAll() {
+  // The emulators' layers share ports and mostly wait, so the others run beside them.
+  const lanes = [
+    ['server', 'e2e'],
+    ['lint', 'types', 'domain', 'screens', 'release'],
+  ];
   const results = [];
-  for (const [layer, check] of Object.entries(layers)) {
-    console.log(`\n=== ${layer}`);
-    const startedAt = Date.now();
-    const passed = await check([]).then(
-      () => true,
-      (error) => (console.error(error.message), false),
-    );
-    results.push({ layer, passed, seconds: Math.round((Date.now() - startedAt) / 1000) });
-  }
+  await Promise.all(
+    lanes.map(async (lane) => {
+      for (const layer of lane) results.push(await runLayer(layer));
+    }),
+  );
   console.table(results);
   const failed = results.filter(({ passed }) => !passed).length;
   console.log(`Layers: ${results.length - failed} passed, ${failed} failed`);

@@ -5,27 +5,30 @@ import { authorization } from './session';
 import { functionUrl } from './settings';
 import { reach } from './transport';
 
-const LONGEST_STALL = MINUTE;
-
 export interface Transfer {
   headers?: Record<string, string>;
   bytes?: Uint8Array<ArrayBuffer>;
   /** The part sent so far, from 0 to 1. */
   onProgress?(sent: number): void;
   signal?: AbortSignal;
+  /** How long it may go without a byte. */
+  patience?: number;
 }
 
 export const parseJson = (bytes: Uint8Array): unknown =>
   JSON.parse(new TextDecoder().decode(bytes));
 
 // XMLHttpRequest, because fetch reports no upload progress.
-function exchange(path: string, { headers = {}, bytes, onProgress, signal }: Transfer) {
+function exchange(
+  path: string,
+  { headers = {}, bytes, onProgress, signal, patience = MINUTE }: Transfer,
+) {
   return new Promise<XMLHttpRequest>((resolve, reject) => {
     const request = new XMLHttpRequest();
     let stall: ReturnType<typeof setTimeout> | undefined;
     const noteMovement = () => {
       clearTimeout(stall);
-      stall = setTimeout(() => request.abort(), LONGEST_STALL);
+      stall = setTimeout(() => request.abort(), patience);
     };
     request.open(bytes ? 'POST' : 'GET', functionUrl(path));
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));

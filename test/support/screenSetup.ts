@@ -65,3 +65,8 @@ jest.mock('@/services/shareFile', () => ({
   shareFile: jest.fn(async () => {}),
   forgetSharedFiles: jest.fn(),
 }));
+
+// The whole app is mounted, so screens under the one tested keep loading between assertions.
+const logError = console.error;
+console.error = (message, ...rest) =>
+  /not wrapped in act/.test(message) || logError(message, ...rest);

@@ -15,7 +15,7 @@ const SHOWN = 2;
 export function MyPostsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const read = useMyPosts();
+  const read = useMyPosts(SHOWN + 1);
   const isEmpty = read.data?.length === 0;
   return (
     <PromptCard

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DELIVERY_TYPES } from '@domain/campaigns/campaign';
+import { MINUTE } from '@domain/common/time';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Layout';
@@ -22,6 +23,7 @@ function DeliveryButton({ campaign, kind }: OfCampaign & { kind: keyof typeof DE
   const deliver = useWrite('manageOwn', async () => {
     const bytes = await transfer(
       `campaignDelivery/${campaign.id}?format=${kind}&language=${language}`,
+      { patience: 9 * MINUTE },
     );
     await shareFile(`${t('campaigns.delivery.file')}.${kind}`, DELIVERY_TYPES[kind], bytes);
   });

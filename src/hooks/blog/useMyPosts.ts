@@ -20,16 +20,16 @@ export interface MyPost extends WithId<Pick<Post, 'title' | 'status'>> {
 }
 
 /** The member's posts in every state, with those that are only on this phone first. */
-export function useMyPosts() {
+export function useMyPosts(pageSize = 15) {
   const uid = useUid();
   const unsent = useUnsentCopies();
   const read = usePagedRead({
-    key: ['posts', 'mine'],
+    key: ['posts', 'mine', pageSize],
     keep: 'private',
     load: (after: Cursor | null) =>
       readPage<Post>(
         'posts',
-        { where: [['authorId', '==', uid]], orderBy: [['updatedAt', 'desc']], limit: 15 },
+        { where: [['authorId', '==', uid]], orderBy: [['updatedAt', 'desc']], limit: pageSize },
         after,
       ),
   });

@@ -10,10 +10,11 @@ import { SECOND } from '@domain/common/time';
 /** What every write of this area makes stale. */
 export const refresh = [['business']];
 
-export function useQrCodes() {
+export function useQrCodes({ enabled = true } = {}) {
   const uid = useUid();
   return useRead({
     key: ['business', 'codes'],
+    enabled,
     keep: 'private',
     load: () =>
       readList<QrCode>('qrCodes', {
@@ -25,7 +26,7 @@ export function useQrCodes() {
 }
 
 export function useQrCode(id: string) {
-  const listed = useQrCodes().data;
+  const listed = useQrCodes({ enabled: false }).data;
   return useRead({
     key: ['business', 'code', id],
     keep: 'private',

@@ -2,7 +2,7 @@ import type { WithId } from '@domain/common/stored';
 import type { RequestStatus, ServiceRequest } from '@domain/services/request';
 import { useCan } from '@/hooks/useAccess';
 import { usePagedRead, useRead } from '@/hooks/useRead';
-import { readCount, readDocIfAllowed, readPage } from '@/services/database';
+import { readCount, readDocIfAllowed, readList, readPage } from '@/services/database';
 import { useUid } from '@/state/session';
 
 export const SERVICE_REQUESTS = 'serviceRequests';
@@ -23,6 +23,22 @@ export function useMyRequests({ enabled = true } = {}) {
         { where: [['userId', '==', uid]], orderBy: [['updatedAt', 'desc']], limit: PAGE_SIZE },
         after,
       ),
+  });
+}
+
+export function useRequestsAwaitingMe() {
+  const uid = useUid();
+  return useRead({
+    key: [...REQUEST_READS, 'awaitingMe'],
+    keep: 'private',
+    load: () =>
+      readList<ServiceRequest>(SERVICE_REQUESTS, {
+        where: [
+          ['userId', '==', uid],
+          ['status', '==', 'needsInfo'],
+        ],
+        limit: PAGE_SIZE,
+      }),
   });
 }
 

@@ -9,14 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { Tile, TileGrid } from '@/components/ui/Tile';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useOpenRequestCount } from '@/hooks/services/useOpenRequestCount';
-import { useMyRequests } from '@/hooks/services/useRequests';
+import { useRequestsAwaitingMe } from '@/hooks/services/useRequests';
 import { requireAccess } from '@/navigation/gate';
 import type { ScreenProps } from '@/navigation/route';
 
 export function ServicesScreen({ navigation }: ScreenProps<'Services'>) {
   const { t } = useTranslation();
   const openCount = useOpenRequestCount();
-  const awaitingAnswer = useMyRequests().data?.filter(({ status }) => status === 'needsInfo');
+  const awaitingAnswer = useRequestsAwaitingMe().data;
 
   async function start(type: ServiceType) {
     if (await requireAccess('participate', t('services.signInReason')))

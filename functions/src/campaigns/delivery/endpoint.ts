@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import * as z from 'zod';
 import { parseOrRefuse, Refusal } from '@domain/api/problem';
 import { campaignPagePath, DELIVERY_TYPES, isPublic } from '@domain/campaigns/campaign';
@@ -42,7 +43,7 @@ export const campaignDelivery = endpoint(
     const { render } = await renderers[format]();
     response
       .type(DELIVERY_TYPES[format])
-      .set('Cache-Control', 'no-store')
-      .send(await render(contents));
+      .set({ 'Cache-Control': 'no-store', 'Content-Encoding': 'gzip' })
+      .send(gzipSync(await render(contents)));
   },
 );

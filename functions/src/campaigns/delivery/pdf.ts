@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { formatNumber } from '@domain/common/numbers';
+import { excerpt } from '@domain/common/text';
 import type { Delivery } from './contents';
 
 const INK = {
@@ -75,12 +76,12 @@ function grid(pdf: Pdf, title: string, entries: string[]): void {
   }
 }
 
-function numberPages(pdf: Pdf): void {
+function numberPages(pdf: Pdf, title: string): void {
   const { count } = pdf.bufferedPageRange();
   for (let page = 0; page < count; page += 1) {
     pdf.switchToPage(page);
     pdf.font('regular').fontSize(8).fillColor(INK.muted);
-    pdf.text(`Orillas · ${page + 1} / ${count}`, MARGIN, pdf.page.height - 38, {
+    pdf.text(`Orillas · ${title} · ${page + 1} / ${count}`, MARGIN, pdf.page.height - 38, {
       lineBreak: false,
     });
   }
@@ -128,7 +129,7 @@ export function render(delivery: Delivery): Promise<Buffer> {
     .text(words.privacy, MARGIN, pdf.y + 12);
   grid(pdf, words.names, names.map(printable));
 
-  numberPages(pdf);
+  numberPages(pdf, excerpt(printable(title), 80));
   pdf.end();
   return buffer(pdf);
 }
