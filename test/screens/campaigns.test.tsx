@@ -24,6 +24,7 @@ const documentsFor = (status) => ({
   },
   'campaignOwners/agua': {
     ownerId: 'me',
+    createdAt: 0,
     usesAlias: false,
     namesPerson: false,
     rejection: status === 'rejected' ? { reason: 'unclear', note: '' } : null,

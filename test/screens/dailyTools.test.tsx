@@ -66,6 +66,7 @@ test('Lottery takes a day from the phone’s calendar', async () => {
       ? openDialog.mock.lastCall[0]
       : screen.UNSAFE_getByProps({ display: 'inline' }).props;
   await act(async () => calendar.onValueChange({}, new Date(2026, 6, 4, 23, 59)));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Listo'));
   expect(await screen.findByLabelText('Fijo: 07')).toBeOnTheScreen();
 });
 
