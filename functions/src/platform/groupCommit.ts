@@ -66,8 +66,9 @@ export function groupCommit<Call, Outcome>(decide: Decide<Call, Outcome>) {
       }
       tries = 0;
       queue.splice(0, group.length);
-      // The pause lets other instances commit.
-      if (queue.length > 0 && group.length > 1) await sleep(randomInt(150, 450));
+      // The pause lets other instances commit. It is shorter while this one has a backlog.
+      const pause = group.length === LARGEST_GROUP ? randomInt(50, 150) : randomInt(150, 450);
+      if (queue.length > 0 && group.length > 1) await sleep(pause);
     }
     queues.delete(key);
   }
