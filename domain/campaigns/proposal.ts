@@ -10,10 +10,10 @@ export const TITLE_MAX = 120;
 export const DESCRIPTION_MAX = 5000;
 export const UPDATE_MAX = 2000;
 export const PENDING_MAX = 3;
-
+export const GOAL_MAX = 1_000_000;
 const FURTHEST_DEADLINE_DAYS = 5 * 365;
 
-export const goal = count(100, 1_000_000);
+export const goal = count(100, GOAL_MAX);
 export const updateText = z.object({ body: paragraphs(20, UPDATE_MAX) });
 
 export function deadlineRange(now: number) {
