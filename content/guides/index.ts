@@ -1,5 +1,6 @@
 import type { Library } from '@domain/assistants/responder';
 import { ALL_GUIDES } from './all';
+import { missingGuides } from './derived/missing';
 import { stepGuides } from './derived/steps';
 import { LEXICON } from './language';
 import { GAPS } from './language/gaps';
@@ -20,4 +21,5 @@ export const LIBRARY: Library = {
     citizenship: 'n400-requirements',
   },
   stepGuides,
+  missingGuides,
 };

@@ -19,6 +19,8 @@ export interface Library {
   lastResorts: Record<Assistant, string>;
   /** Answers about a step and those beside it, each carrying the id of the recipe's guide. */
   stepGuides(place: CookingPlace): Guide[];
+  /** Answers on doing without an ingredient: `subject` says that it lacks, and `askedAs` names it. */
+  missingGuides(place: CookingPlace): Guide[];
 }
 
 export interface Question {
@@ -53,10 +55,25 @@ export function createResponder(library: Library) {
     });
   }
 
-  function find({ assistant, text, previousGuideId }: Question, steps: Guide[]): Finding {
+  /** The answer for a lacking ingredient, unless the guide found is itself about doing without. */
+  function aboutMissing(text: string, place: CookingPlace, found: Finding): Guide | undefined {
+    const mentions = (words: string, wanted: string) =>
+      index.termsOf(words).some((term) => index.termsOf(wanted).includes(term));
+    const named = library
+      .missingGuides(place)
+      .filter(({ subject, askedAs }) => mentions(text, subject) && mentions(text, askedAs));
+    const guide = aboutStep(text, named);
+    const isCovered =
+      guide && found.kind === 'answer' && mentions(found.guide.askedAs, guide.subject);
+    return isCovered ? undefined : guide;
+  }
+
+  function find({ assistant, text, previousGuideId, cooking }: Question, steps: Guide[]): Finding {
     const exact = aboutStep(text, steps) ?? byQuestion.get(plain(text));
     if (exact?.assistants.includes(assistant)) return { kind: 'answer', guide: exact };
-    return findGuide(index, assistant, text, steps[0] ?? byId.get(previousGuideId ?? ''));
+    const found = findGuide(index, assistant, text, steps[0] ?? byId.get(previousGuideId ?? ''));
+    const missing = cooking && aboutMissing(text, cooking, found);
+    return missing?.assistants.includes(assistant) ? { kind: 'answer', guide: missing } : found;
   }
 
   function smallTalkIn(text: string): 'thanks' | 'greeting' | null {

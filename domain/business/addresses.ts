@@ -11,9 +11,18 @@ export function nameInAddress(pasted: string): string {
 
 const READABLE_LENGTH = 48;
 
+function decoded(address: string): string {
+  try {
+    return decodeURI(address);
+  } catch {
+    // A stray percent sign is no code, and stays as it was typed.
+    return address;
+  }
+}
+
 /** An address to glance at. A long one keeps its site and its last part. */
 export function plainAddress(url: string): string {
-  const plain = url.replace(/^https?:\/\/|\/$/g, '');
+  const plain = decoded(url).replace(/^https?:\/\/|\/$/g, '');
   if (plain.length <= READABLE_LENGTH) return plain;
   const [site] = plain.split('/');
   const last = nameInAddress(plain);

@@ -5,6 +5,7 @@ import { fold } from './text';
 
 const names: Localized<Record<string, string | string[]>> = { es: es.countries, en: en.countries };
 const LISTED_FIRST = ['CU', 'US', 'ES', 'MX'];
+const SPANISH_INITIALS: Record<string, string[]> = { US: ['EE. UU.', 'EEUU', 'EUA'] };
 
 export function isCountry(code: string): boolean {
   return /^[A-Z]{2}$/.test(code) && code in names.es;
@@ -12,6 +13,11 @@ export function isCountry(code: string): boolean {
 
 export function countryName(code: string, language: Language): string {
   return [names[language][code]].flat()[0] ?? code;
+}
+
+/** Every name that people may type for a country, in either language. */
+export function countryAliases(code: string): string[] {
+  return [names.es, names.en, SPANISH_INITIALS].flatMap((list) => list[code] ?? []);
 }
 
 /** All ISO codes: where most Cubans live first, then by name. */

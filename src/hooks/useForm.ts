@@ -41,6 +41,13 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>({
       useDrafts.setState({ [draft]: values });
   }, [draft, values, resetTo]);
 
+  /** Shows these fields' errors, and names the first that has one. */
+  async function firstWrong<Name extends string>(fields: Name[]): Promise<Name | undefined> {
+    const errors = await form.validateForm();
+    fields.forEach((field) => void form.setFieldTouched(field, true, false));
+    return fields.find((field) => getIn(errors, field));
+  }
+
   return {
     ...form,
     discardDraft: () => void (draft && useDrafts.setState({ [draft]: undefined })),
@@ -51,11 +58,8 @@ export function useForm<Values extends FormikValues, Schema extends z.ZodType>({
       form.setFieldError(problem.field, explain(problem));
       return true;
     },
+    firstWrong,
     /** Shows these fields' errors, and tells whether they have none. For a form in steps. */
-    async passes(fields: string[]): Promise<boolean> {
-      const errors = await form.validateForm();
-      fields.forEach((field) => void form.setFieldTouched(field, true, false));
-      return fields.every((field) => !getIn(errors, field));
-    },
+    passes: async (fields: string[]) => (await firstWrong(fields)) === undefined,
   };
 }

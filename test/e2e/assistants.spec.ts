@@ -5,6 +5,7 @@ import { question } from '@test/functions/assistants/footprint';
 import { expect, look, open, shown, tap, test, type } from '@test/support/journey';
 import { newMember, newStaff, tokensOf } from '@test/support/people';
 import { signIn } from '@test/support/signIn';
+import { openWithStore } from '@test/support/store';
 
 async function ask(page, text) {
   await type(page, 'Tu pregunta', text);
@@ -52,7 +53,7 @@ test('acceptance 9: a member who has sent 30 messages today gets the quota messa
 }) => {
   const member = await newMember();
   await sendFromAnotherPhone(member, 29);
-  await open(page, '/assistants/customs', member);
+  await openWithStore(page, '/assistants/customs', member);
   await expect(shown(page, 'Te queda 1 mensaje hoy')).toBeVisible();
   // After the thirtieth, only the server knows that none is left.
   await sendFromAnotherPhone(member, 1);
@@ -64,6 +65,10 @@ test('acceptance 9: a member who has sent 30 messages today gets the quota messa
   await look(page, 'assistants-quota');
   await tap(page, 'Hazte Pro');
   await expect(page).toHaveURL(/\/pro/);
+  await page.setViewportSize({ width: 320, height: 680 });
+  await expect(shown(page, /^4,99\sUS\$$/)).toBeInViewport({ ratio: 1 });
+  await tap(page, 'Hazte Pro');
+  await expect(shown(page, 'hasta 5 teléfonos')).toBeVisible();
 });
 
 test('a guest asks, follows up, is referred, runs out, signs in and goes on', async ({ page }) => {
@@ -99,7 +104,6 @@ test('a guest asks, follows up, is referred, runs out, signs in and goes on', as
   await tap(page, 'Entrar');
   const member = await newMember();
   await signIn(page, member.email);
-  await tap(page, 'Reintentar');
   await expect(shown(page, 'si pasa de 5,000 USD')).toBeVisible();
   await expect(shown(page, 'Te quedan 29 mensajes hoy')).toBeVisible();
 

@@ -45,12 +45,10 @@ test('behind an HTML 403, a restart keeps the cache, the sign-in and what was ty
   await tap(page, 'En auge', 'radio');
   await tap(page, new RegExp(TITLE));
   await tap(page, 'Firmar');
-  await type(page, 'Nombre para mostrar', 'Lo que escribí');
+  await type(page, 'Nombre visible', 'Lo que escribí');
   await tap(page, 'Confirmar mi firma');
   await expect(shown(page, 'Prueba otra vez o cambia de red.')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Nombre para mostrar' })).toHaveValue(
-    'Lo que escribí',
-  );
+  await expect(page.getByRole('textbox', { name: 'Nombre visible' })).toHaveValue('Lo que escribí');
 });
 
 test('a back end that never answers ends in an error, and a retry mends it', async ({ page }) => {

@@ -80,6 +80,9 @@ test('after a restart with the back end cut off, Home, a story and search still 
   await reaction(page, 'Me gusta').click();
   await expect(shown(page, 'Podrás hacerlo cuando vuelvas a conectarte')).toBeVisible();
   await tap(page, 'Volver');
+  await tap(page, 'Cultura', 'radio');
+  await expect(card(page, { title: 'Un septeto de Santiago' })).toBeVisible();
+  await expect(page.getByTestId('story').filter({ hasNotText: 'Cultura' })).toHaveCount(0);
   await tap(page, 'Buscar noticias');
   await tap(page, 'Remesas');
   await expect(card(page, VIDEO)).toBeVisible();

@@ -1,17 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { backOffice } from '@dev/standIns/stores/backOffice';
-import { expect, look, open, shown, tap, test } from '@test/support/journey';
+import { expect, look, shown, tap, test } from '@test/support/journey';
 import { newMember } from '@test/support/people';
+import { openWithStore } from '@test/support/store';
 import { pay } from '../functions/pro/buying';
-
-/** Gives the phone a store account that no other journey uses. */
-async function openWithStore(page, path, person, payer = randomUUID()) {
-  await page.addInitScript((name) => {
-    if (window === top) localStorage.setItem('stand-in-store:payer', name);
-  }, payer);
-  await open(page, path, person);
-  return payer;
-}
 
 const generator = (page) => page.getByRole('textbox', { name: 'Dirección de destino' });
 const buyButton = (page) => page.getByRole('button', { name: 'Hazte Pro', exact: true });

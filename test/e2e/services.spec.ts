@@ -54,6 +54,11 @@ test('bad files are refused by name, a dropped one is retried, and the form is k
   await look(page, 'services-none');
   await tap(page, 'Pedir un servicio');
   await tap(page, /Asesoría migratoria/);
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 480 });
+  await tap(page, 'Enviar solicitud');
+  await expect(page.getByRole('button', { name: 'Tema:' })).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(viewport);
   await select(page, 'Tema', 'I-220A o parole');
   await type(page, 'Cuéntanos más', 'Entré con I-220A y quiero saber qué opciones tengo.');
   await type(page, 'Nombre completo', 'Yanelis Muestra');
@@ -94,8 +99,13 @@ test('bad files are refused by name, a dropped one is retried, and the form is k
   expect(largest.buffer.equals(await download(page, largest.name))).toBe(true);
 
   await tap(page, 'Cancelar solicitud');
-  await tap(page, 'Sí, retirarla');
+  await look(page, 'services-cancel');
+  await tap(page, 'Sí, cancelarla');
   await expect(heading(page)).toContainText('Cancelada');
+  await page.goto('/inbox');
+  await expect(
+    shown(page, 'Asesoría migratoria: tu solicitud en Orillas quedó cancelada'),
+  ).toBeVisible();
 });
 
 test('staff open an attachment and move a request from the queue', async ({ page }) => {
@@ -152,6 +162,15 @@ test('a records request makes a PDF, is tracked, and says that nothing is filed'
   await look(page, 'services-records-identity');
   await tap(page, 'Continuar');
   await type(page, 'Dirección actual', 'Calle de Muestra 12, 28001 Madrid');
+  await tap(page, /^País donde vives:/);
+  await type(page, 'Buscar', 'atlántida');
+  await expect(shown(page, 'Sin resultados')).toBeVisible();
+  const unitedStates = page.getByRole('dialog').last().getByText('Estados Unidos', { exact: true });
+  for (const alias of ['usa', 'eeuu', 'EE.UU.']) {
+    await type(page, 'Buscar', alias);
+    await expect(unitedStates).toBeVisible();
+  }
+  await unitedStates.click();
   await select(page, 'País donde vives', 'España');
   await look(page, 'services-records-address');
   await tap(page, 'Continuar');

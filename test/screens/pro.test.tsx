@@ -119,9 +119,11 @@ test('the editor opens on the code’s present target', async () => {
 
 test('the preview follows the name, and a published address does not', async () => {
   await showScreen('PageBuilder', { as: 'pro', documents });
-  fireEvent.changeText(await screen.findByDisplayValue('Café de Muestra'), 'Dulces Ñica');
+  const name = await screen.findByDisplayValue('Café de Muestra');
+  await act(async () => fireEvent.changeText(name, 'Dulces Ñica'));
+  expect(screen.getByDisplayValue('cafe-de-muestra')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('tab', { name: 'Vista previa' }));
   await waitFor(() =>
     expect(screen.getByLabelText('Vista previa').props.source.html).toContain('<h1>Dulces Ñica'),
   );
-  expect(screen.getByDisplayValue('cafe-de-muestra')).toBeOnTheScreen();
 });

@@ -104,8 +104,11 @@ export function guidesToRecipe(recipe: Recipe): [method: Guide, ingredients: Gui
       askedAs: askedWith('ingredientes/requisitos/cantidad'),
       ...inBoth((language) => ({
         question: WORDS[language].what(title[language]),
-        answer: `${title[language]}. ${WORDS[language].needs(servings)}:`,
-        steps: amounts(language),
+        answer: [
+          `${title[language]}. ${WORDS[language].needs(servings)}:`,
+          ...amounts(language),
+        ].join('\n• '),
+        steps: [],
       })),
     },
     {

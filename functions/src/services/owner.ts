@@ -62,7 +62,6 @@ export const submitRequest = callable(
       });
       const dropped = earlier?.attachments.filter(({ id }) => !fileIds.includes(id));
       dropped?.forEach(({ id }) => deleteFile(transaction, id));
-      tellOwner(transaction, requestId, uid, step);
     }),
 );
 
@@ -76,7 +75,7 @@ export const answerRequest = callable(
       if ('reason' in answered) throw new Refusal(answered.reason, answered.params, answered.field);
       transaction.update(serviceRequests.doc(requestId), { ...answered });
       if (answered.status !== request.status) {
-        tellOwner(transaction, requestId, uid, ownStep(answerId, answered.status, now));
+        tellOwner(transaction, requestId, request, ownStep(answerId, answered.status, now));
       }
     }),
 );

@@ -22,13 +22,14 @@ export function ownRequest(
 export function tellOwner(
   transaction: Transaction,
   requestId: string,
-  userId: string,
+  { userId, type }: ServiceRequest,
   step: RequestStep,
 ) {
   notify(transaction, userId, `request-${requestId}-${step.id}`, {
     area: 'services',
     event: step.status,
     subject: step.by === 'staff' ? excerpt(step.message, SUBJECT_MAX) : '',
+    params: { type },
     path: `/services/requests/${requestId}`,
     at: step.at,
   });
@@ -46,5 +47,5 @@ export function takeStep(
     timeline: [...request.timeline, step],
     updatedAt: step.at,
   });
-  tellOwner(transaction, requestId, request.userId, step);
+  tellOwner(transaction, requestId, request, step);
 }

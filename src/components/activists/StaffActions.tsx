@@ -31,7 +31,7 @@ export function StaffActions({
   }
 
   return (
-    <Row style={{ width: '100%' }}>
+    <Row wrap style={{ width: '100%' }}>
       <Button
         grow
         variant="danger"

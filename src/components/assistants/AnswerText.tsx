@@ -25,16 +25,16 @@ function withCalls(sentence: string) {
   );
 }
 
-/** Paragraphs, with the numbered steps hanging from their numbers. */
+/** Paragraphs, with the items of a list hanging from their numbers or bullets. */
 export function AnswerText({ text }: { text: string }) {
   return (
     <Stack gap={8}>
       {text.split('\n').map((line, index) => {
-        const [, number, step = ''] = /^(\d+\.) (.*)/.exec(line) ?? [];
-        return number ? (
+        const [, marker, step = ''] = /^(\d+\.|•) (.*)/.exec(line) ?? [];
+        return marker ? (
           <Row key={index} gap={6} align="baseline">
             <Text variant="strong" color="brand">
-              {number}
+              {marker}
             </Text>
             <Text grow selectable>
               {withCalls(step)}

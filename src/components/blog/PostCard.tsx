@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/layout';
 import { useAuthor } from '@/hooks/comments/useAuthor';
 import { useFormat } from '@/hooks/useFormat';
+import { useRoom } from '@/hooks/useRoom';
 import { PostCover } from './PostCover';
 
 export function PostCard({ post, isLead }: { post: WithId<Post>; isLead?: boolean }) {
@@ -18,6 +19,7 @@ export function PostCard({ post, isLead }: { post: WithId<Post>; isLead?: boolea
   const format = useFormat();
   const navigation = useNavigation();
   const author = useAuthor(post.authorId);
+  const { isNarrow } = useRoom();
   return (
     <Card flush onPress={() => navigation.navigate('Post', { postId: post.id })}>
       {isLead && <PostCover post={post} size="small" style={styles.cover} />}
@@ -28,14 +30,14 @@ export function PostCard({ post, isLead }: { post: WithId<Post>; isLead?: boolea
               {t(`blog.categories.${post.category}`)} ·{' '}
               {t('blog.minutes', { minutes: post.readingMinutes })}
             </Text>
-            <Text variant={isLead ? 'heading' : 'subheading'} serif>
+            <Text variant={isLead ? 'heading' : 'subheading'} serif numberOfLines={4}>
               {post.title}
             </Text>
             <Text variant="small" color="muted" numberOfLines={2}>
               {post.excerpt}
             </Text>
           </Stack>
-          {!isLead && <PostCover post={post} size="small" style={styles.thumbnail} />}
+          {!isLead && !isNarrow && <PostCover post={post} size="small" style={styles.thumbnail} />}
         </Row>
         <Row>
           <Avatar {...author} size={26} />

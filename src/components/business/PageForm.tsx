@@ -10,6 +10,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { RADIUS } from '@/constants/layout';
 import { makeStyles } from '@/context/theme';
 import { usePageForm } from '@/hooks/business/usePageForm';
+import { useRoom } from '@/hooks/useRoom';
 import { PAGE_DESCRIPTION_MAX, PAGE_NAME_MAX, type BusinessPage } from '@domain/business/page';
 import { LANGUAGES } from '@domain/common/language';
 import { HoursField } from './HoursField';
@@ -23,6 +24,7 @@ export function PageForm({ page }: { page: BusinessPage | null }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isPreviewing, setIsPreviewing] = useState(false);
+  const { isShort } = useRoom();
   const { form, save, rename, submit } = usePageForm(page, navigation.goBack);
 
   const saveAs = (published: boolean) => ({
@@ -59,7 +61,10 @@ export function PageForm({ page }: { page: BusinessPage | null }) {
         )
       }
     >
-      <PagePreview values={form.values} style={isPreviewing ? styles.whole : styles.glimpse} />
+      {/* On a short screen, a glimpse of the page would push the fields out of view. */}
+      {(isPreviewing || !isShort) && (
+        <PagePreview values={form.values} style={isPreviewing ? styles.whole : styles.glimpse} />
+      )}
       {/* Hidden rather than unmounted, so that a logo goes on uploading. */}
       <Stack gap={16} style={isPreviewing && styles.hidden}>
         <Form form={form}>

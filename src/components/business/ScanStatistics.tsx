@@ -19,7 +19,6 @@ import {
   type QrStats,
   type ScanRange,
 } from '@domain/business/statistics';
-import { HAVANA } from '@domain/common/time';
 
 const [WEEK] = SCAN_RANGES;
 
@@ -67,7 +66,6 @@ function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
     const name = range === WEEK ? format.pattern(day, 'EEE') : format.pattern(day, 'd MMM');
     return { label: index === range - 1 ? t('business.scans.lastBar') : name, value: scans };
   });
-  const city = stats.timeZone.replace(/.*\//, '').replaceAll('_', ' ');
   return (
     <Card>
       <Text variant="strong" role="heading">
@@ -80,10 +78,7 @@ function ScanChart({ stats, now }: { stats: QrStats; now: number }) {
         unit={t('business.scans.unit')}
         summary={t('business.scans.summary', { count: scansInLast(stats, range, now), range })}
       />
-      <Meta
-        icon="clock-outline"
-        label={t('business.scans.zone', { city: stats.timeZone === HAVANA ? 'Cuba' : city })}
-      />
+      <Meta icon="clock-outline" label={t('business.scans.zone')} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { Meta } from '@/components/ui/Meta';
 import { useOwnership } from '@/hooks/campaigns/useMyCampaigns';
 import type { OfCampaign } from './props';
 
-export function CommentBar({ campaign }: OfCampaign) {
+export function CommentBar({ campaign, onPosted }: OfCampaign & { onPosted(): void }) {
   const { t } = useTranslation();
   if (useOwnership(campaign).data?.usesAlias) {
     return <Callout icon="incognito" message={t('campaigns.comments.underAlias')} />;
@@ -13,7 +13,10 @@ export function CommentBar({ campaign }: OfCampaign) {
   return (
     <>
       <Meta icon="eye-outline" label={t('campaigns.comments.arePublic')} />
-      <CommentComposer target={{ targetType: 'campaign', targetId: campaign.id }} />
+      <CommentComposer
+        target={{ targetType: 'campaign', targetId: campaign.id }}
+        onChange={onPosted}
+      />
     </>
   );
 }

@@ -40,7 +40,7 @@ function ReviewButtons({ campaign }: OfCampaign) {
       await moderate.run({ campaignId: campaign.id, decision: 'approve' });
   }
   return (
-    <Row>
+    <Row wrap>
       <Button
         grow
         variant="danger"

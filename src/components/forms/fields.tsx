@@ -1,7 +1,7 @@
 import { FormikProvider, useField, type FormikContextType } from 'formik';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countryCodes } from '@domain/common/countries';
+import { countryAliases, countryCodes } from '@domain/common/countries';
 import { Choices, type ChoicesProps } from '@/components/ui/Choices';
 import { DateBox, type DateBoxProps } from '@/components/ui/DateBox';
 import { Field, type FieldProps } from '@/components/ui/Field';
@@ -46,7 +46,12 @@ export function CountryField(props: Named<Partial<FieldProps>>) {
   const { t } = useTranslation();
   const format = useFormat();
   const options = useMemo(
-    () => countryCodes(format.language).map((value) => ({ value, label: format.country(value) })),
+    () =>
+      countryCodes(format.language).map((value) => ({
+        value,
+        label: format.country(value),
+        aliases: countryAliases(value),
+      })),
     [format],
   );
   return <SelectField label={t('common.country')} options={options} {...props} />;

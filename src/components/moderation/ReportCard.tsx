@@ -54,6 +54,7 @@ export function ReportCard({ group, onOpen, children }: PropsWithChildren<Props>
           {format.ago(group.openedAt)}
         </Text>
       </Row>
+      {group.authorId && <ReportedAuthor userId={group.authorId} />}
       {onOpen ? <Touchable onPress={onOpen}>{subject}</Touchable> : subject}
       <Row wrap>
         {reasonsByCount(group).map(([reason, count]) => (
@@ -69,10 +70,10 @@ export function ReportCard({ group, onOpen, children }: PropsWithChildren<Props>
           key={id}
           tone={reason === 'removal' ? 'accent' : 'brand'}
           icon="format-quote-open"
+          title={t('moderation.queue.reporterNote')}
           message={text}
         />
       ))}
-      {group.authorId && <ReportedAuthor userId={group.authorId} />}
       <Row wrap>{children}</Row>
     </Card>
   );

@@ -34,7 +34,7 @@ export function DataSaverOffer() {
       title={t('news.saver.title')}
       message={t('news.saver.message')}
     >
-      <Row>
+      <Row wrap>
         <Button compact grow variant="outline" label={t('news.saver.decline')} onPress={dismiss} />
         <Button compact grow label={t('news.saver.accept')} onPress={accept} />
       </Row>

@@ -16,7 +16,7 @@ export function CheckoutAction({ checkout }: { checkout: Checkout }) {
       <Button
         variant="accent"
         label={t('pro.verifyAgain')}
-        write={buy.isBusy ? buy : verify}
+        write={verify}
         onPress={() => verify.run(keptReceipt)}
       />
     );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCheckout } from '@/hooks/pro/useCheckout';
 import { useIsPro } from '@/hooks/pro/usePlan';
+import { useRoom } from '@/hooks/useRoom';
 import { Benefits } from './Benefits';
 import { CheckoutAction } from './CheckoutAction';
 import { CheckoutNotice } from './CheckoutNotice';
@@ -22,8 +23,8 @@ export function Upgrade({ reason }: { reason?: string }) {
   const { restore, product, plan } = checkout;
   const pitch = [reason, t('pro.pitch')].filter(Boolean).join(' ');
   // On a short screen, a tall header and the footer would leave no room for the offer.
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < 640;
+  const { isShort } = useRoom();
+  const offer = !isPro && <OfferCard product={product} />;
   return (
     <Screen
       header="brand"
@@ -65,13 +66,10 @@ export function Upgrade({ reason }: { reason?: string }) {
     >
       {isShort && <Text variant="strong">{pitch}</Text>}
       {isPro && <PlanCard />}
+      {isShort && offer}
       <Benefits />
-      {!isPro && (
-        <>
-          <OfferCard product={product} />
-          <PlanCard />
-        </>
-      )}
+      {!isShort && offer}
+      {!isPro && <PlanCard />}
       <Text variant="caption" color="muted" center>
         {t('pro.freeForAll')}
       </Text>

@@ -39,7 +39,7 @@ export function TimerCard({
         {isOver ? t('recipes.timer.over') : formatCountdown(left)}
       </Text>
       <ProgressBar value={1 - left / (minutes * MINUTE)} height={6} />
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {started && (
           <Button
             grow

@@ -16,6 +16,7 @@ export function CancelRequestButton({ requestId }: { requestId: string }) {
       title: t('services.cancel.title'),
       message: t('services.cancel.message'),
       action: t('services.cancel.confirm'),
+      dismiss: t('services.cancel.keep'),
     };
     if ((await cancel.allow()) && (await confirm(question))) await cancel.run({ requestId });
   }

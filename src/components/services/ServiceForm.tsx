@@ -1,10 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { SERVICE_ADVISORIES } from '@content/services/advisories';
 import type { UploadedFile } from '@domain/files/files';
-import { fieldsOf, requestContent, serviceForms, type ServiceType } from '@domain/services/forms';
+import {
+  fieldsOf,
+  requestContent,
+  serviceForms,
+  type ServiceField,
+  type ServiceType,
+} from '@domain/services/forms';
 import { Form } from '@/components/forms/fields';
 import { SourceLink } from '@/components/migration/OfficialSource';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +23,7 @@ import { useAttachmentUploads } from '@/hooks/services/useAttachmentUploads';
 import { useSubmitRequest } from '@/hooks/services/useSubmitRequest';
 import { useForm } from '@/hooks/useForm';
 import { useFormat } from '@/hooks/useFormat';
+import { useReveal } from '@/hooks/useReveal';
 import { useCall } from '@/hooks/useWrite';
 import { toast } from '@/services/feedback';
 import { AttachmentPicker } from './AttachmentPicker';
@@ -28,7 +34,7 @@ import { ServiceInput } from './ServiceInput';
 export function ServiceForm({ type }: { type: ServiceType }) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const scroll = useRef<ScrollView>(null);
+  const { scrollRef, mark, reveal } = useReveal<ServiceField>();
   const fields = fieldsOf(type);
   const advisory = SERVICE_ADVISORIES[type];
 
@@ -61,11 +67,11 @@ export function ServiceForm({ type }: { type: ServiceType }) {
   });
 
   async function send() {
-    if (!(await form.passes(fields))) {
-      scroll.current?.scrollTo({ y: 0 });
-      toast(t('services.form.incomplete'), 'error');
+    const wrong = await form.firstWrong(fields);
+    if (wrong) {
+      reveal(wrong);
     } else if (uploads.isUnfinished) {
-      scroll.current?.scrollToEnd();
+      scrollRef.current?.scrollToEnd();
       toast(t('services.attachments.unfinished'), 'error');
     } else {
       await form.submitForm();
@@ -77,7 +83,7 @@ export function ServiceForm({ type }: { type: ServiceType }) {
       title={t(`services.types.${type}.name`)}
       leading="close"
       surface="card"
-      scrollRef={scroll}
+      scrollRef={scrollRef}
       footer={
         <Button variant="accent" label={t('services.form.send')} write={submit} onPress={send} />
       }
@@ -96,7 +102,9 @@ export function ServiceForm({ type }: { type: ServiceType }) {
             </Callout>
           )}
           {fields.map((name) => (
-            <ServiceInput key={name} name={name} />
+            <View key={name} ref={mark(name)}>
+              <ServiceInput name={name} />
+            </View>
           ))}
           <Field optional label={t('services.attachments.title')}>
             <Stack>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { dayIn } from '@domain/common/time';
 import {
   DETAILS_MAX,
   isChoiceField,
@@ -8,7 +9,11 @@ import {
 } from '@domain/services/forms';
 import { DateField, SelectField, TextField, useFormValue } from '@/components/forms/fields';
 import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { Meta } from '@/components/ui/Meta';
 import type { TextBoxProps } from '@/components/ui/TextBox';
+import { useNow } from '@/hooks/useNow';
+import { deviceTimeZone } from '@/services/timeZone';
 
 const KEYBOARDS: Record<
   Exclude<ServiceField, ChoiceFieldName | 'deadline'>,
@@ -27,6 +32,7 @@ const KEYBOARDS: Record<
 export function ServiceInput({ name }: { name: ServiceField }) {
   const { t } = useTranslation();
   const { value, onChange } = useFormValue<string | null>(name);
+  const today = dayIn(deviceTimeZone(), useNow());
   const label = t(`services.fields.${name}`);
   if (isChoiceField(name)) {
     const options = SERVICE_CHOICES[name].map((choice) => ({
@@ -46,8 +52,11 @@ export function ServiceInput({ name }: { name: ServiceField }) {
     );
   }
   return (
-    <>
+    <Stack gap={8}>
       <DateField optional name={name} label={label} />
+      {value && value < today ? (
+        <Meta icon="calendar-alert" color="accentText" label={t('services.form.pastDeadline')} />
+      ) : null}
       {value ? (
         <Button
           compact
@@ -56,6 +65,6 @@ export function ServiceInput({ name }: { name: ServiceField }) {
           onPress={() => onChange(null)}
         />
       ) : null}
-    </>
+    </Stack>
   );
 }

@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: TOUCH_TARGET },
-  grow: { flex: 1, paddingHorizontal: 8 },
+  // As wide as its label at least, so that a row that wraps stacks a pair that does not fit.
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '40%', paddingHorizontal: 12 },
 });

@@ -31,7 +31,8 @@ export function Header({
   onLeave,
   actions,
   below,
-}: HeaderProps) {
+  isOverText,
+}: HeaderProps & { isOverText?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -85,8 +86,10 @@ export function Header({
   if (isBrand) return <Gradient style={{ paddingTop: top }}>{content}</Gradient>;
   if (header === 'floating')
     return (
-      <View style={styles.floating}>
-        <Ground value="picture">{content}</Ground>
+      <View
+        style={[styles.floating, isOverText && [styles.solid, styles.ruled, styles.takesTouches]]}
+      >
+        <Ground value={isOverText ? 'plain' : 'picture'}>{content}</Ground>
       </View>
     );
   return (
@@ -102,14 +105,17 @@ const useStyles = makeStyles((colors) => ({
   bar: { minHeight: 60, paddingHorizontal: 6, pointerEvents: 'box-none' },
   indented: { minHeight: 64, paddingLeft: GUTTER },
   passesTouches: { pointerEvents: 'box-none' },
+  takesTouches: { pointerEvents: 'auto' },
   below: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   solid: { backgroundColor: colors.card },
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
   floating: {
     position: 'absolute',
-    top: 4,
-    left: 10,
-    right: 10,
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingTop: 4,
+    paddingHorizontal: 10,
     zIndex: 1,
     pointerEvents: 'box-none',
   },

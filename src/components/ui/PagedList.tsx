@@ -20,6 +20,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
   skeleton,
+  neverKept,
   ...list
 }: Props<Item>) {
   const paged = 'loadMore' in read ? read : undefined;
@@ -30,7 +31,9 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={styles.spaced}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
-      ListEmptyComponent={<ReadView read={read} empty={empty} skeleton={skeleton} />}
+      ListEmptyComponent={
+        <ReadView read={read} empty={empty} skeleton={skeleton} neverKept={neverKept} />
+      }
       ListFooterComponent={paged && <MoreButton read={paged} />}
       onEndReached={read.error ? undefined : paged?.loadMore}
       onEndReachedThreshold={1}

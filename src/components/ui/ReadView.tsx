@@ -12,6 +12,8 @@ export interface ReadStates {
   /** For an empty list or a missing document. */
   empty?: EmptyStateProps;
   skeleton?: ReactNode;
+  /** What to say offline of a read that is never kept on the phone. */
+  neverKept?: string;
 }
 
 interface Props<Data> extends ReadStates {
@@ -24,6 +26,7 @@ export function ReadView<Data>({
   read,
   empty,
   skeleton = <SkeletonCards />,
+  neverKept,
   children,
 }: Props<Data>) {
   const { t } = useTranslation();
@@ -53,10 +56,10 @@ export function ReadView<Data>({
   if (!read.isPaused) return skeleton;
   return (
     <EmptyState
-      icon="cloud-off-outline"
+      icon={neverKept ? 'shield-lock-outline' : 'cloud-off-outline'}
       tone="accent"
       title={t('common.connection.offline')}
-      message={t('common.notSaved')}
+      message={neverKept ?? t('common.notSaved')}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/layout';
@@ -8,6 +8,9 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Read } from '@/hooks/useRead';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+
+/** How far a picture scrolls before the floating header becomes a bar. */
+const FLOATS_FOR = 48;
 
 interface Props extends HeaderProps {
   /** The main read: a pull refreshes it, and the offline banner gives its time. */
@@ -39,6 +42,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(read);
   const isFloating = header.header === 'floating';
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
     // The keyboard covers the home bar, so that inset is taken back while it is up.
@@ -50,11 +54,17 @@ export function Screen({
       {isFloating ? <View style={{ height: insets.top }} /> : <Header {...header} />}
       {banner && <OfflineBanner updatedAt={read?.dataUpdatedAt} />}
       <View style={styles.fill}>
-        {isFloating && <Header {...header} />}
+        {isFloating && <Header {...header} isOverText={isScrolled} />}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             refreshControl={refreshControl}
+            onScroll={
+              isFloating
+                ? ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > FLOATS_FOR)
+                : undefined
+            }
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             contentContainerStyle={[styles.content, padded && styles.padded]}

@@ -33,13 +33,31 @@ export function Segmented<Value>({ options, value, onChange }: Picking<Value>) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.page },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: 10 },
+  // Segments are as wide as their words, so large text moves one down rather than splitting it.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.page,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: 3,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: 3,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   selected: {
     backgroundColor: colors.card,
     boxShadow: SHADOW.card,
-    borderWidth: 1,
     borderColor: colors.border,
   },
 }));

@@ -32,7 +32,14 @@ export function Select<Value extends string>({
   const isCentred = isLong || Platform.OS !== 'web';
   const [isInline, setIsInline] = useState(false);
   // The library writes to the items that it is given.
-  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  const data = useMemo(
+    () =>
+      options.map((option) => ({
+        ...option,
+        names: [option.label, ...(option.aliases ?? [])].join(' '),
+      })),
+    [options],
+  );
 
   async function open() {
     Keyboard.dismiss();
@@ -57,7 +64,15 @@ export function Select<Value extends string>({
             accessibilityLabel={field.label}
             mode={isCentred ? 'modal' : 'default'}
             search={isLong}
-            searchQuery={(typed, label) => matchesSearch(label, typed)}
+            searchField="names"
+            searchQuery={(typed, names) => matchesSearch(names, typed)}
+            flatListProps={{
+              ListEmptyComponent: (
+                <Text color="muted" style={styles.option}>
+                  {t('common.noResults')}
+                </Text>
+              ),
+            }}
             renderInputSearch={(search) => (
               <InSheet value={false}>
                 <View style={styles.search}>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/colors';
+import { useRoom } from '@/hooks/useRoom';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -17,8 +18,9 @@ interface Props {
 }
 
 export function Tile({ icon, tone, title, detail, badge, onPress }: Props) {
+  const { isNarrow } = useRoom();
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, isNarrow && styles.alone]}>
       <Row align="flex-start" justify="space-between">
         <IconDisc icon={icon} tone={tone} />
         {badge}
@@ -41,4 +43,7 @@ export function TileGrid({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  alone: { flexBasis: '100%' },
+});

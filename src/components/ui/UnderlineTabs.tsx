@@ -1,10 +1,11 @@
 import { ScrollView } from 'react-native';
-import { TOUCH_TARGET } from '@/constants/layout';
+import { GUTTER, TOUCH_TARGET } from '@/constants/layout';
 import { makeStyles } from '@/context/theme';
 import type { Picking } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** It runs through the screen's gutters, which four tabs need on a small phone. */
 export function UnderlineTabs<Value>({ options, value, onChange }: Picking<Value>) {
   const styles = useStyles();
   return (
@@ -36,7 +37,13 @@ export function UnderlineTabs<Value>({ options, value, onChange }: Picking<Value
 }
 
 const useStyles = makeStyles((colors) => ({
-  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -GUTTER,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

@@ -12,7 +12,13 @@ export function WebFrame({ title, source, style }: WebFrameProps) {
       : { srcDoc: source.html, sandbox: '' };
   return (
     <View style={style}>
-      <iframe title={title} {...content} style={{ width: '100%', height: '100%', border: 0 }} />
+      {/* A frame that changes its page adds to the browser's history, and a new frame does not. */}
+      <iframe
+        key={content.src ?? content.srcDoc}
+        title={title}
+        {...content}
+        style={{ width: '100%', height: '100%', border: 0 }}
+      />
     </View>
   );
 }

@@ -9,6 +9,8 @@ interface Question {
   message: string;
   /** The label of the button that says yes. */
   action: string;
+  /** The label of the button that says no, where "Cancel" could be read as yes. */
+  dismiss?: string;
   isDestructive?: boolean;
 }
 
@@ -29,7 +31,14 @@ export function ConfirmHost() {
   const { t } = useTranslation();
   const question = useQuestion();
   if (!question) return null;
-  const { title, message, action, isDestructive = true, answer } = question;
+  const {
+    title,
+    message,
+    action,
+    dismiss = t('common.cancel'),
+    isDestructive = true,
+    answer,
+  } = question;
   return (
     <Sheet title={title} subtitle={message} onClose={() => answer(false)}>
       <Stack gap={8}>
@@ -38,7 +47,7 @@ export function ConfirmHost() {
           label={action}
           onPress={() => answer(true)}
         />
-        <Button variant="ghost" label={t('common.cancel')} onPress={() => answer(false)} />
+        <Button variant="ghost" label={dismiss} onPress={() => answer(false)} />
       </Stack>
     </Sheet>
   );

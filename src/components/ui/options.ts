@@ -1,6 +1,8 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Other names by which a search finds it. */
+  aliases?: string[];
 }
 
 /** What every control that picks one of several takes. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Problem } from '@domain/api/problem';
 import { lastGuideId } from '@domain/assistants/thread';
@@ -54,6 +54,15 @@ export function useChat(head: ThreadHead, isNew: boolean) {
       return true;
     },
   });
+
+  // A question that the quota refused goes by itself once a sign-in or Pro brings more messages.
+  const hasMessagesLeft = !!allowance?.left;
+  const sendRefused = useEffectEvent(() => {
+    if (attempt?.problem?.reason === 'assistantQuotaSpent') void send.run(attempt);
+  });
+  useEffect(() => {
+    if (hasMessagesLeft) sendRefused();
+  }, [hasMessagesLeft]);
 
   useEffect(
     () => () => {

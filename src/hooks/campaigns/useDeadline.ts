@@ -3,6 +3,8 @@ import { daysLeft, statusAt, type Campaign } from '@domain/campaigns/campaign';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 
+const COUNTDOWN_DAYS = 90;
+
 /** A campaign's status right now, and its deadline in few words and in more. */
 export function useDeadline(campaign: Campaign) {
   const { t } = useTranslation();
@@ -20,8 +22,8 @@ export function useDeadline(campaign: Campaign) {
   }
   if (deadline === null) return worded(t('campaigns.deadline.none'));
   const until = t('campaigns.deadline.until', { day: format.day(deadline) });
-  if (status !== 'active') return worded(until);
   const count = daysLeft(deadline, now);
+  if (status !== 'active' || count > COUNTDOWN_DAYS) return worded(until);
   const left =
     count === 0 ? t('campaigns.deadline.lastDay') : t('campaigns.deadline.left', { count });
   return worded(left, `${until} · ${left}`);

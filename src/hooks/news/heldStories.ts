@@ -1,7 +1,7 @@
 import { matchesSearch } from '@domain/common/text';
 import { newestFirst, type HeldFeed } from '@domain/news/feed';
 import { searchableText, storyTerms } from '@domain/news/search';
-import type { Story } from '@domain/news/story';
+import type { Story, Topic } from '@domain/news/story';
 import { queryClient } from '@/services/cache';
 
 export const FEEDS = ['news', 'feed'];
@@ -20,6 +20,12 @@ export function listedCopyOf(storyId: string): Story | undefined {
 export function searchHeldStories(search: string): Story[] | undefined {
   const wanted = storyTerms(search).join(' ');
   const found = storiesInFeeds().filter((story) => matchesSearch(searchableText(story), wanted));
+  return found.length > 0 ? newestFirst(found, []) : undefined;
+}
+
+/** What the other feeds hold of a topic. Undefined when they hold nothing. */
+export function heldStoriesAbout(topic: Topic | null): Story[] | undefined {
+  const found = storiesInFeeds().filter((story) => story.topic === topic);
   return found.length > 0 ? newestFirst(found, []) : undefined;
 }
 

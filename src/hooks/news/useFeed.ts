@@ -5,7 +5,8 @@ import type { Story, Topic } from '@domain/news/story';
 import { useRead, type PagedRead } from '@/hooks/useRead';
 import { queryClient } from '@/services/cache';
 import { readStories, refreshFeed } from '@/services/newsFeed';
-import { FEEDS } from './heldStories';
+import { useConnection } from '@/state/connection';
+import { FEEDS, heldStoriesAbout } from './heldStories';
 
 const STORIES_ON_DISK = 60;
 
@@ -20,6 +21,7 @@ export function useFeed(topic: Topic | null): PagedRead<Story> {
     freshFor: 0,
     load: async () => newestOf(await refreshFeed(topic, cached()?.data), STORIES_ON_DISK),
   });
+  const isCutOff = useConnection((connection) => connection !== 'online');
   const [deeper, setDeeper] = useState<HeldFeed>();
   const feed = useMemo(() => read.data && continuedBy(read.data, deeper), [read.data, deeper]);
 
@@ -36,7 +38,7 @@ export function useFeed(topic: Topic | null): PagedRead<Story> {
 
   return {
     ...read,
-    data: feed?.stories,
+    data: feed?.stories ?? (isCutOff ? heldStoriesAbout(topic) : undefined),
     hasMore: !!feed?.hasOlder && !paging.isPaused,
     isLoadingMore: paging.isPending,
     loadMore() {

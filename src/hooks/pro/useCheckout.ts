@@ -37,12 +37,15 @@ export function useCheckout() {
     },
   };
 
+  const buy = useWrite('participate', buyPro, terms);
+
   return {
-    ...last,
-    keptReceipt,
+    ...(buy.isBusy ? {} : last),
+    // A receipt is kept before its first check, but is worth a warning only once that has failed.
+    keptReceipt: buy.isBusy ? null : keptReceipt,
     product: useRead({ key: ['pro', 'product'], keep: 'passing', load: findProduct }),
     plan: usePlan(isAwaitingStore ? 10 * SECOND : undefined),
-    buy: useWrite('participate', buyPro, terms),
+    buy,
     verify: useWrite('manageOwn', verifyPayment, terms),
     restore: useWrite('manageOwn', restorePro, terms),
   };

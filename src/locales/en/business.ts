@@ -55,7 +55,7 @@ export const business: typeof spanish = {
     summary_one: '1 scan in the last {{range}} days',
     none: 'Nobody has scanned it yet',
     noneDetail: 'Try it with another phone’s camera, and you’ll see each day’s scans here.',
-    zone: 'Days in {{city}} time',
+    zone: 'Days in the time zone where you saved the code',
     hidden: 'Your statistics are waiting',
     hiddenDetail: 'The code still works and counts. Renew Pro to see its whole history.',
   },

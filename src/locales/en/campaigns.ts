@@ -92,6 +92,7 @@ export const campaigns: typeof spanish = {
   signed: {
     title: 'My signatures',
     privacy: 'Only you see this list, and it is never saved on your phone.',
+    offline: 'For your safety, your signatures can be seen only with a connection.',
     none: 'You have not signed yet',
     invite: 'You can back a cause without anyone seeing your name.',
     browse: 'See campaigns',

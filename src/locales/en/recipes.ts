@@ -16,7 +16,7 @@ export const recipes: typeof spanish = {
   none: 'No recipe matches',
   noneHelp: 'Try something you have at home, such as rice, egg or plantain.',
   showAll: 'See all recipes',
-  rest: 'Plus {{time}} of waiting',
+  rest: '+ {{time}} of waiting',
   ingredients: 'Ingredients',
   steps: 'Method',
   servings: '{{count}} servings',

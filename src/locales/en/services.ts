@@ -114,6 +114,7 @@ export const services: typeof spanish = {
       'Only you and the Orillas team see this. Do not write your Social Security number or bank details.',
     before: 'Before you start',
     noDeadline: 'I have no deadline',
+    pastDeadline: 'That date has passed. Check that it is the right one.',
     incomplete: 'Check the marked fields.',
     send: 'Send request',
   },
@@ -151,9 +152,10 @@ export const services: typeof spanish = {
   },
   cancel: {
     action: 'Cancel request',
-    title: 'Withdraw this request?',
+    title: 'Cancel this request?',
     message: 'It cannot be reopened, and its attachments are deleted.',
-    confirm: 'Yes, withdraw it',
+    confirm: 'Yes, cancel it',
+    keep: 'No, keep it',
   },
   records: {
     steps: {
@@ -208,12 +210,11 @@ export const services: typeof spanish = {
     logged: 'Each file that you open is logged under your name.',
   },
   notices: {
-    submitted: 'Your request is saved at Orillas',
-    inReview: 'Your request is in review at Orillas',
-    needsInfo: 'Your request needs more information',
-    inProgress: 'The Orillas team is working on your request',
-    completed: 'The Orillas team finished its part of your request',
-    cancelled: 'Your request at Orillas is cancelled',
+    inReview: '$t(services.types.{{type}}.name): your request is in review at Orillas',
+    needsInfo: '$t(services.types.{{type}}.name): your request needs more information',
+    inProgress: '$t(services.types.{{type}}.name): the Orillas team is working on your request',
+    completed: '$t(services.types.{{type}}.name): the Orillas team finished its part',
+    cancelled: '$t(services.types.{{type}}.name): your request at Orillas is cancelled',
   },
   decisions: {
     attachmentOpened: 'Opened an attachment',

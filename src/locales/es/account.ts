@@ -57,7 +57,7 @@ export const account = {
     join: 'Entrar o crear cuenta',
     signatures: 'Mis firmas',
     moderation: 'Moderación',
-    moderationDetail: 'Campañas, denuncias y solicitudes',
+    moderationDetail: 'Campañas, reportes y solicitudes',
     waiting: '{{count, number}} por revisar',
     settingsDetail: 'Idioma, avisos, ahorro de datos',
     suspended:

@@ -58,7 +58,7 @@ export const business = {
     summary_one: '1 escaneo en los últimos {{range}} días',
     none: 'Nadie lo ha escaneado aún',
     noneDetail: 'Pruébalo con la cámara de otro teléfono y aquí verás los escaneos de cada día.',
-    zone: 'Días según la hora de {{city}}',
+    zone: 'Días según tu zona horaria al guardar el código',
     hidden: 'Tus estadísticas te esperan',
     hiddenDetail: 'El código sigue funcionando y contando. Renueva Pro y verás todo su historial.',
   },

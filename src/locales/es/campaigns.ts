@@ -73,7 +73,7 @@ export const campaigns = {
     action: 'Firmar',
     signIn: 'Entra para firmar esta campaña.',
     title: 'Firma esta campaña',
-    name: 'Nombre para mostrar',
+    name: 'Nombre visible',
     showName: 'Mostrar mi nombre en público',
     hidden: 'Apagado: tu firma cuenta igual y ni quien organiza ve tu nombre.',
     shown: 'Encendido: cualquiera verá tu nombre, y saldrá en la lista que se entrega.',
@@ -92,6 +92,7 @@ export const campaigns = {
   signed: {
     title: 'Mis firmas',
     privacy: 'Solo tú ves esta lista, y nunca se guarda en tu teléfono.',
+    offline: 'Por tu seguridad, tus firmas solo se ven con conexión.',
     none: 'Aún no has firmado',
     invite: 'Puedes apoyar una causa sin que nadie vea tu nombre.',
     browse: 'Ver campañas',

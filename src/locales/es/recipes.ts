@@ -14,7 +14,7 @@ export const recipes = {
   none: 'Ninguna receta coincide',
   noneHelp: 'Prueba con algo que tengas en casa, como arroz, huevo o plátano.',
   showAll: 'Ver todas las recetas',
-  rest: 'Más {{time}} de espera',
+  rest: '+ {{time}} de espera',
   ingredients: 'Ingredientes',
   steps: 'Preparación',
   servings: '{{count}} raciones',

@@ -116,6 +116,7 @@ export const services = {
       'Solo lo ven tú y el equipo de Orillas. No escribas tu Seguro Social ni datos del banco.',
     before: 'Antes de empezar',
     noDeadline: 'No tengo fecha límite',
+    pastDeadline: 'Esa fecha ya pasó. Revisa que sea la correcta.',
     incomplete: 'Revisa los campos marcados.',
     send: 'Enviar solicitud',
   },
@@ -154,9 +155,10 @@ export const services = {
   },
   cancel: {
     action: 'Cancelar solicitud',
-    title: '¿Retirar esta solicitud?',
+    title: '¿Cancelar esta solicitud?',
     message: 'No se puede reabrir, y sus archivos adjuntos se borran.',
-    confirm: 'Sí, retirarla',
+    confirm: 'Sí, cancelarla',
+    keep: 'No, mantenerla',
   },
   records: {
     steps: {
@@ -211,12 +213,11 @@ export const services = {
     logged: 'Cada archivo que abres queda registrado a tu nombre.',
   },
   notices: {
-    submitted: 'Tu solicitud quedó guardada en Orillas',
-    inReview: 'Tu solicitud está en revisión en Orillas',
-    needsInfo: 'A tu solicitud le falta información',
-    inProgress: 'El equipo de Orillas trabaja en tu solicitud',
-    completed: 'El equipo de Orillas terminó su parte de tu solicitud',
-    cancelled: 'Tu solicitud en Orillas quedó cancelada',
+    inReview: '$t(services.types.{{type}}.name): tu solicitud está en revisión en Orillas',
+    needsInfo: '$t(services.types.{{type}}.name): a tu solicitud le falta información',
+    inProgress: '$t(services.types.{{type}}.name): el equipo de Orillas trabaja en tu solicitud',
+    completed: '$t(services.types.{{type}}.name): el equipo de Orillas terminó su parte',
+    cancelled: '$t(services.types.{{type}}.name): tu solicitud en Orillas quedó cancelada',
   },
   decisions: {
     attachmentOpened: 'Abrió un archivo adjunto',

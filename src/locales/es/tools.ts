@@ -14,8 +14,8 @@ export const tools = {
   services: {
     title: 'Servicios',
     detail: 'Seguro, impuestos y trámites',
-    open: '{{count, number}} solicitudes en curso',
-    open_one: '1 solicitud en curso',
+    open: '{{count, number}} solicitudes abiertas',
+    open_one: '1 solicitud abierta',
   },
   business: {
     title: 'Mi negocio',

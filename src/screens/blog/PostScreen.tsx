@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Post } from '@domain/blog/post';
 import { parseRichText } from '@domain/blog/richText';
 import type { WithId } from '@domain/common/stored';
@@ -17,11 +18,13 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { refreshPosts, usePost, usePostBody } from '@/hooks/blog/usePosts';
+import { useReveal } from '@/hooks/useReveal';
 import type { ScreenProps } from '@/navigation/route';
 
 export function PostScreen({ route }: ScreenProps<'Post'>) {
   const { t } = useTranslation();
   const read = usePost(route.params.postId);
+  const { scrollRef, mark, reveal } = useReveal<'comments'>();
   const post = read.data;
   if (!post) {
     return (
@@ -37,9 +40,18 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
       title={t('common.community.blog')}
       surface="card"
       padded={false}
+      scrollRef={scrollRef}
       read={read}
       actions={<PostActions post={post} />}
-      footer={<CommentComposer target={target} onChange={refreshPosts} />}
+      footer={
+        <CommentComposer
+          target={target}
+          onChange={() => {
+            reveal('comments');
+            return refreshPosts();
+          }}
+        />
+      }
     >
       <PostCover
         post={post}
@@ -64,7 +76,9 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
         <Divider />
         <Body post={post} />
         <Divider />
-        <CommentsSection target={target} count={post.commentCount} onChange={refreshPosts} />
+        <View ref={mark('comments')}>
+          <CommentsSection target={target} count={post.commentCount} onChange={refreshPosts} />
+        </View>
       </Stack>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isPublic } from '@domain/campaigns/campaign';
 import { CampaignCover } from '@/components/campaigns/CampaignCover';
 import { CampaignMenu } from '@/components/campaigns/CampaignMenu';
@@ -15,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useCampaign } from '@/hooks/campaigns/useCampaigns';
+import { useReveal } from '@/hooks/useReveal';
 import type { ScreenProps } from '@/navigation/route';
 
 const TABS = ['cause', 'updates', 'names', 'comments'] as const;
@@ -22,6 +24,7 @@ const TABS = ['cause', 'updates', 'names', 'comments'] as const;
 export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'Campaign'>) {
   const { t } = useTranslation();
   const read = useCampaign(params.campaignId);
+  const { scrollRef, mark, reveal } = useReveal<'comments'>();
   const campaign = read.data;
   if (!campaign) {
     return (
@@ -39,12 +42,13 @@ export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'C
       header="floating"
       surface="card"
       padded={false}
+      scrollRef={scrollRef}
       read={read}
       actions={isOpenToAll && <CampaignMenu campaign={campaign} />}
       footer={
         isOpenToAll &&
         (tab === 'comments' ? (
-          <CommentBar campaign={campaign} />
+          <CommentBar campaign={campaign} onPosted={() => reveal('comments')} />
         ) : (
           <SigningBar campaign={campaign} />
         ))
@@ -67,7 +71,11 @@ export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'C
         )}
         {tab === 'updates' && <UpdatesTab campaign={campaign} />}
         {tab === 'names' && <NamesTab campaign={campaign} />}
-        {tab === 'comments' && <CommentsSection target={target} />}
+        {tab === 'comments' && (
+          <View ref={mark('comments')}>
+            <CommentsSection target={target} />
+          </View>
+        )}
       </Stack>
     </Screen>
   );

@@ -29,6 +29,7 @@ export function MySignaturesScreen({ navigation }: ScreenProps<'MySignatures'>) 
     <Screen title={t('campaigns.signed.title')} read={read} scroll={false}>
       <PagedList
         read={read}
+        neverKept={t('campaigns.signed.offline')}
         header={
           <Callout
             tone="success"

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { NoticeCard } from '@/components/inbox/NoticeCard';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -26,25 +25,17 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
         />
       }
     >
-      {inbox.isPaused && !inbox.data ? (
-        <EmptyState
-          icon="shield-lock-outline"
-          tone="accent"
-          title={t('common.connection.offline')}
-          message={t('inbox.offline')}
-        />
-      ) : (
-        <PagedList
-          read={inbox}
-          renderItem={(notice) => <NoticeCard notice={notice} />}
-          empty={{
-            icon: 'bell-sleep-outline',
-            title: t('inbox.empty.title'),
-            message: t('inbox.empty.message'),
-            action: { label: t('inbox.empty.action'), onPress: seeCampaigns },
-          }}
-        />
-      )}
+      <PagedList
+        read={inbox}
+        neverKept={t('inbox.offline')}
+        renderItem={(notice) => <NoticeCard notice={notice} />}
+        empty={{
+          icon: 'bell-sleep-outline',
+          title: t('inbox.empty.title'),
+          message: t('inbox.empty.message'),
+          action: { label: t('inbox.empty.action'), onPress: seeCampaigns },
+        }}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { STORY_LIFETIME_DAYS } from '@domain/news/story';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentsSection } from '@/components/comments/CommentsSection';
@@ -14,6 +15,7 @@ import { ReadView } from '@/components/ui/ReadView';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useStory } from '@/hooks/news/useStory';
+import { useReveal } from '@/hooks/useReveal';
 import { explain } from '@/locales';
 import type { ScreenProps } from '@/navigation/route';
 import { toast } from '@/services/feedback';
@@ -25,6 +27,7 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>) {
   const read = useStory(route.params.storyId);
   const [playingId, setPlayingId] = useState<string>();
   const isOffline = useConnection((connection) => connection === 'offline');
+  const { scrollRef, mark, reveal } = useReveal<'comments'>();
   const story = read.data;
 
   if (!story) {
@@ -58,6 +61,7 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>) {
       header={playing ? 'plain' : 'floating'}
       surface="card"
       padded={false}
+      scrollRef={scrollRef}
       actions={
         <>
           <SaveButton story={story} />
@@ -70,7 +74,14 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>) {
       }
       footer={
         !read.hasExpired && (
-          <CommentComposer key={story.id} target={target} onChange={read.refetch} />
+          <CommentComposer
+            key={story.id}
+            target={target}
+            onChange={() => {
+              reveal('comments');
+              return read.refetch();
+            }}
+          />
         )
       }
     >
@@ -86,7 +97,9 @@ export function StoryScreen({ route, navigation }: ScreenProps<'Story'>) {
         ) : (
           <>
             <ReactionBar story={story} />
-            <CommentsSection target={target} count={story.commentCount} onChange={read.refetch} />
+            <View ref={mark('comments')}>
+              <CommentsSection target={target} count={story.commentCount} onChange={read.refetch} />
+            </View>
           </>
         )}
       </Stack>

@@ -113,6 +113,15 @@ describe('from Cook mode', () => {
     expect(at(1, 'que ingredientes lleva').guideId).toBe('recipe-ropa-vieja-ingredients');
   });
 
+  it.each(['no tengo comino', 'no tengo comino q le echo', 'me falta el comino'])(
+    'says what to do without an ingredient that has no substitute: %s',
+    (text) => expect(at(1, text).text).toMatch(/^Esta receta no trae un sustituto para «comino/),
+  );
+
+  it('lists ingredients with bullets, which no quantity can be mistaken for', () => {
+    expect(at(1, 'que ingredientes lleva').text).toMatch(/necesitas:(\n• .+)+$/);
+  });
+
   it('still answers other questions, and survives a step that does not exist', () => {
     expect(at(3, 'no tengo vino seco').guideId).toBe('substitute-dryWine');
     expect(at(3, 'como hago el flan').guideId).toBe('recipe-flan-de-leche');

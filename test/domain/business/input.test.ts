@@ -131,6 +131,8 @@ test.each([
   ['https://example.org/', 'example.org'],
   [`https://example.org/${'carta/'.repeat(9)}postres?mesa=4`, 'example.org/…/postres'],
   [`https://example.org/?${'a'.repeat(90)}`, 'example.org/…'],
+  ['https://example.org/Men%C3%BA%20del%20d%C3%ADa', 'example.org/Menú del día'],
+  ['https://example.org/100%', 'example.org/100%'],
 ])('an address is shown short (%#)', (url, shown) => expect(plainAddress(url)).toBe(shown));
 
 test('a pasted link gives its slug', () => {

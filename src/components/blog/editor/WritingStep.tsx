@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { POST_TITLE_MAX } from '@domain/blog/post';
 import { TextField, useFormValue } from '@/components/forms/fields';
 import { Field } from '@/components/ui/Field';
@@ -11,9 +11,11 @@ import { FONT } from '@/constants/typography';
 import { RichEditor } from './RichEditor';
 
 const EMPTY_PAGES = ['', '<p></p>'];
+const TITLE_LINE = 25;
 
 export function WritingStep() {
   const { t } = useTranslation();
+  const title = useFormValue<string>('title').value;
   const body = useFormValue<string>('bodyHtml');
   const [initialHtml] = useState(body.value);
   return (
@@ -24,6 +26,11 @@ export function WritingStep() {
           label={t('blog.editor.title')}
           placeholder={t('blog.editor.titleHint')}
           max={POST_TITLE_MAX}
+          multiline
+          blurOnSubmit
+          onSubmitEditing={Keyboard.dismiss}
+          // A phone's box grows by itself; a browser's has to be told.
+          numberOfLines={Platform.select({ web: Math.ceil(title.length / TITLE_LINE) || 1 })}
           style={styles.title}
         />
         <Field label={t('blog.editor.body')} error={body.error} />
@@ -47,7 +54,7 @@ export function WritingStep() {
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
-  title: { fontFamily: FONT.serif, fontSize: 18 },
+  title: { fontFamily: FONT.serif, fontSize: 18, lineHeight: 22, maxHeight: 134 },
   page: { flex: 1 },
   hint: { position: 'absolute', top: 14, left: GUTTER, right: GUTTER, pointerEvents: 'none' },
 });
