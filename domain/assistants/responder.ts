@@ -34,6 +34,8 @@ export interface Question {
 const THANKS = /\b(gracias|thanks|thank you)\b/;
 const GREETING = /\b(hola|buenas|buenos dias|saludos|que bola|ayuda|hello|hi|hey|help)\b/;
 const PLEASANTRIES = /\b(buen[oa]s (dias|tardes|noches)|good (morning|afternoon|evening))\b/;
+const LACKING =
+  /\b(no (tengo|tenemos|hay|consigo|encuentro)|(?<!cuanto )(me|nos) faltan?|se (me )?acab\w+|sustitu\w+|en (vez|lugar) de|sin|have no|don ?t have|out of|instead of|without|missing)\b/;
 
 const plain = (text: string) => foldedWords(text).join(' ');
 
@@ -55,25 +57,26 @@ export function createResponder(library: Library) {
     });
   }
 
-  /** The answer for a lacking ingredient, unless the guide found is itself about doing without. */
-  function aboutMissing(text: string, place: CookingPlace, found: Finding): Guide | undefined {
+  /** The guide for a question that only says which of the recipe's ingredients is lacking. */
+  function aboutMissing({ assistant, text, cooking }: Question): Guide | undefined {
+    if (!cooking || !LACKING.test(plain(text))) return undefined;
+    const food = plain(text).replace(LACKING, '');
     const mentions = (words: string, wanted: string) =>
       index.termsOf(words).some((term) => index.termsOf(wanted).includes(term));
-    const named = library
-      .missingGuides(place)
-      .filter(({ subject, askedAs }) => mentions(text, subject) && mentions(text, askedAs));
-    const guide = aboutStep(text, named);
-    const isCovered =
-      guide && found.kind === 'answer' && mentions(found.guide.askedAs, guide.subject);
-    return isCovered ? undefined : guide;
+    const named = library.missingGuides(cooking).filter(({ askedAs }) => mentions(food, askedAs));
+    const fallback = aboutStep(food, named);
+    if (!fallback) return undefined;
+    // A guide that was written about doing without it says more.
+    const found = findGuide(index, assistant, `${fallback.subject} ${food}`);
+    const isCovered = found.kind === 'answer' && mentions(found.guide.askedAs, fallback.subject);
+    return isCovered ? found.guide : fallback;
   }
 
-  function find({ assistant, text, previousGuideId, cooking }: Question, steps: Guide[]): Finding {
-    const exact = aboutStep(text, steps) ?? byQuestion.get(plain(text));
+  function find(question: Question, steps: Guide[]): Finding {
+    const { assistant, text, previousGuideId } = question;
+    const exact = aboutMissing(question) ?? aboutStep(text, steps) ?? byQuestion.get(plain(text));
     if (exact?.assistants.includes(assistant)) return { kind: 'answer', guide: exact };
-    const found = findGuide(index, assistant, text, steps[0] ?? byId.get(previousGuideId ?? ''));
-    const missing = cooking && aboutMissing(text, cooking, found);
-    return missing?.assistants.includes(assistant) ? { kind: 'answer', guide: missing } : found;
+    return findGuide(index, assistant, text, steps[0] ?? byId.get(previousGuideId ?? ''));
   }
 
   function smallTalkIn(text: string): 'thanks' | 'greeting' | null {

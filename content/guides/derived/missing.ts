@@ -6,7 +6,7 @@ import { guidesToRecipe } from './recipes';
 
 const WORDS = {
   es: {
-    question: (food: string) => `Me falta ${food}, ¿qué le echo?`,
+    question: (food: string) => `No tengo ${food}, ¿qué le echo?`,
     instead: (food: string) => `Si no tienes ${food}, prueba con esto:`,
     nothing: (food: string) => `Esta receta no trae un sustituto para «${food}».`,
     advice:
@@ -28,7 +28,7 @@ export function missingGuides({ recipeId }: CookingPlace): Guide[] {
   const [, list] = guidesToRecipe(recipe);
   return recipe.ingredients.map(({ name, substitute }) => ({
     ...list,
-    subject: 'no tengo, me falta',
+    subject: 'sustituir',
     askedAs: `${name.es}, ${name.en}`,
     ...inBoth((language) => {
       const { question, instead, nothing, advice } = WORDS[language];

@@ -118,6 +118,13 @@ describe('from Cook mode', () => {
     (text) => expect(at(1, text).text).toMatch(/^Esta receta no trae un sustituto para «comino/),
   );
 
+  it('tells a lacking ingredient from the step that uses it', () => {
+    const cooking = { recipeId: 'flan-de-leche', step: 1 };
+    const written = ask('cooking', '¿Con qué sustituyo el huevo?').guideId;
+    expect(ask('cooking', 'me faltan huevos', { cooking }).guideId).toBe(written);
+    expect(ask('cooking', 'cuanto le falta al huevo', { cooking }).text).toContain('paso 2 de 4');
+  });
+
   it('lists ingredients with bullets, which no quantity can be mistaken for', () => {
     expect(at(1, 'que ingredientes lleva').text).toMatch(/necesitas:(\n• .+)+$/);
   });
