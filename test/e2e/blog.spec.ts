@@ -50,6 +50,8 @@ test('a member writes through a restart and a refusal, publishes, edits and dele
   await expect(shown(page, 'Completa este campo.')).toBeVisible();
   await look(page, 'blog-editor-blank');
 
+  await type(page, 'Título', 'Un congrí que no cabe en una sola línea. '.repeat(3).slice(0, 118));
+  await look(page, 'blog-editor-long-title');
   await type(page, 'Título', 'Un congrí de p1nga');
   await editor(page).click();
   await tap(page, 'Subtítulo', 'switch');

@@ -92,6 +92,8 @@ test('an owner builds a page, previews and publishes it, and gets its code in on
 }) => {
   await open(page, '/business', await newPro());
   await tap(page, 'Crear mi página');
+  await expect(page).toHaveURL(/business\/page/);
+  const historyLength = await page.evaluate(() => history.length);
   await type(page, 'Nombre del negocio', 'Café Doña Ñica');
   await expect(page.getByRole('textbox', { name: 'Dirección de la página' })).toHaveValue(
     'cafe-dona-nica',
@@ -123,6 +125,7 @@ test('an owner builds a page, previews and publishes it, and gets its code in on
   await expect(preview).toContainText('9:00 a. m. – 7:30 p. m.');
   await expect(preview.locator('img')).toBeVisible();
   await look(page, 'business-preview');
+  expect(await page.evaluate(() => history.length)).toBe(historyLength);
   const previewed = await preview.innerText();
   await tap(page, 'Publicar');
   await expect(shown(page, /^En línea$/)).toBeVisible();

@@ -49,6 +49,7 @@ test('a member pages through comments, is told why one is refused, posts and del
   await type(page, 'Tu comentario', 'Buen artículo');
   await tap(page, 'Enviar comentario');
   await expect(shown(page, 'Comentarios · 26')).toBeVisible();
+  await expect(card(page, 'comment', 'Buen artículo')).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByRole('textbox', { name: 'Tu comentario' })).toHaveValue('');
   await tap(page, 'Ver más');
   await expect(page.getByTestId('comment')).toHaveCount(26);

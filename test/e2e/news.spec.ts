@@ -30,6 +30,8 @@ test('acceptance 1: signed out, tapping a reaction opens Sign-in, which leads ba
   await expect(shown(page, LEAD.summary)).toBeVisible();
   await expect(page.locator('img[src*="size=large"]').last()).toHaveJSProperty('naturalWidth', 720);
   await look(page, 'news-story');
+  await scrollTo(page, reaction(page, 'Esperanza'));
+  await look(page, 'news-story-scrolled');
   await reaction(page, 'Esperanza').click();
   await expect(shown(page, 'Entra para dejar tu reacción.')).toBeVisible();
 
