@@ -92,6 +92,11 @@ export const campaignsCalls = {
       ]),
     ),
   }),
+  countSignatureBursts: contract({
+    needs: 'moderate',
+    input: z.object({}),
+    output: reply<number>(),
+  }),
   listSignatureBursts: contract({
     needs: 'moderate',
     input: z.object({}),

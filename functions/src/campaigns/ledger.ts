@@ -75,7 +75,11 @@ export function writeTotals(batch: WriteBatch, stored: StoredTotals, tally: Tall
   const milestone = hasFallen ? 99 : Math.max(reached, tally.milestone);
 
   writeGuarded(batch, stored.campaign, { ...totals, status, endedAt });
-  writeGuarded(batch, stored.tally, { ...trimmed(tally), milestone });
+  writeGuarded(batch, stored.tally, {
+    ...trimmed(tally),
+    milestone,
+    ...(!isPublic(before) && { burstAt: null }),
+  });
 }
 
 const counts = (signature: Signature | null) => signature?.voidingId === null;

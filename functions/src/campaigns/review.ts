@@ -13,7 +13,7 @@ import { db } from '../platform/firebase';
 import { sizeOf } from '../platform/paging';
 import { tellOwner, topicOf } from './notices';
 import { searchEntry } from './reading';
-import { campaigns, campaignToJudge, othersWithCover, ownerships, titles } from './store';
+import { campaigns, campaignToJudge, othersWithCover, ownerships, tallies, titles } from './store';
 
 const PAGE_SIZE = 10;
 
@@ -55,6 +55,7 @@ async function reject(
     endedAt: campaign.endedAt ?? now,
   });
   transaction.delete(titles.doc(campaignId));
+  if (campaign.signatureCount > 0) transaction.update(tallies.doc(campaignId), { burstAt: null });
   if (!sharing.some(isPublic)) setFilePublic(transaction, campaign.coverId, false);
   settleReports(transaction, { kind: 'campaign', targetId: campaignId });
   if (!ownerId) return;

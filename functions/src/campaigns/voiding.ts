@@ -1,5 +1,4 @@
 import type { Query } from 'firebase-admin/firestore';
-import { isPublic } from '@domain/campaigns/campaign';
 import { agesUpTo, type Signature } from '@domain/campaigns/signing';
 import { emptyTally, type Tally } from '@domain/campaigns/tally';
 import type { SigningHour, Suspects } from '@domain/campaigns/voiding';
@@ -53,22 +52,25 @@ function hourOf({ byHour, newAccountsByHour }: Tally, startsAt: number): Signing
   };
 }
 
-export const listSignatureBursts = callable('listSignatureBursts', async (_, { now }) => {
-  const recent = await tallies
+const recentBursts = (now: number) =>
+  tallies
     .where('burstAt', '>', now - BURSTS_SHOWN_FOR)
     .orderBy('burstAt', 'desc')
-    .limit(MOST_LISTED)
-    .get();
-  const bursts = await Promise.all(
-    recent.docs.map(async (snapshot) => {
+    .limit(MOST_LISTED);
+
+export const countSignatureBursts = callable('countSignatureBursts', (_, { now }) =>
+  sizeOf(recentBursts(now)),
+);
+
+export const listSignatureBursts = callable('listSignatureBursts', async (_, { now }) => {
+  const { docs } = await recentBursts(now).get();
+  return Promise.all(
+    docs.map(async (snapshot) => {
       const tally = snapshot.data();
-      const campaign = dataOrRefuse(await campaigns.doc(snapshot.id).get());
-      return isPublic(campaign)
-        ? [{ id: snapshot.id, title: campaign.title, ...hourOf(tally, tally.burstAt ?? 0) }]
-        : [];
+      const { title } = dataOrRefuse(await campaigns.doc(snapshot.id).get());
+      return { id: snapshot.id, title, ...hourOf(tally, tally.burstAt ?? 0) };
     }),
   );
-  return bursts.flat();
 });
 
 export const auditSignatures = callable('auditSignatures', async ({ campaignId }, { uid }) => {

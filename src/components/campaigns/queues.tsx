@@ -8,8 +8,8 @@ import { ReportedQueue } from '@/components/moderation/ReportedQueue';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import {
+  countBursts,
   countPending,
-  listBursts,
   useBursts,
   useReviewQueue,
 } from '@/hooks/campaigns/useCampaignWork';
@@ -90,7 +90,7 @@ export const campaignsQueues: Queue[] = [
   {
     id: 'bursts',
     label: 'campaigns.audit.bursts',
-    count: async () => (await listBursts()).length,
+    count: countBursts,
     List: Bursts,
   },
 ];

@@ -7,7 +7,7 @@ import { CAMPAIGNS } from './useCampaigns';
 export const AFTER_DECISION = [['moderation'], CAMPAIGNS];
 
 export const countPending = () => readCount('campaigns', [['status', '==', 'pending']]);
-export const listBursts = () => callFunction('listSignatureBursts', {});
+export const countBursts = () => callFunction('countSignatureBursts', {});
 
 export function useReviewQueue() {
   return usePagedRead({
@@ -19,7 +19,11 @@ export function useReviewQueue() {
 }
 
 export function useBursts() {
-  return useRead({ key: ['moderation', 'bursts'], keep: 'secret', load: listBursts });
+  return useRead({
+    key: ['moderation', 'bursts'],
+    keep: 'secret',
+    load: () => callFunction('listSignatureBursts', {}),
+  });
 }
 
 export function useSignatureAudit(campaignId: string) {

@@ -274,6 +274,15 @@ describe('planted signatures', () => {
     expect(await stored(campaignId)).toMatchObject({ status: 'closed', signatureCount: 0 });
   });
 
+  test('a burst leaves the queue with its campaign', async () => {
+    const [campaignId, staff] = [await activeCampaign(), await newStaff()];
+    const before = await call('countSignatureBursts', {}, staff);
+    await addCrowd(campaignId, 30, () => ({ accountAge: 'hour' }));
+    expect(await call('countSignatureBursts', {}, staff)).toBe(before + 1);
+    await judge(campaignId, 'takeDown');
+    expect(await call('countSignatureBursts', {}, staff)).toBe(before);
+  });
+
   test('nobody audits their own, and a window is whole hours going forward', async () => {
     const staff = await newStaff();
     const own = recently(await activeCampaign(staff));
