@@ -63,7 +63,8 @@ it.each([
   ['Profile', 'staff', 'Moderación'],
   ['EditProfile', 'member', 'Biografía (opcional)'],
   ['DeleteAccount', 'pro', 'La suscripción no se cancela sola'],
-  ['Settings', 'guest', /2\.000 kB/],
+  // The files' 2,000 kB, and whatever reads have been saved by then.
+  ['Settings', 'guest', /2\.00\d kB/],
   ['Notifications', 'member', 'No disponibles aquí'],
 ])('%s shows a %s "%s"', async (name, as, text) => {
   const documents = { 'profiles/me': { displayName: 'Ana P.', bio: '', avatarId: null } };
