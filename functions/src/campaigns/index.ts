@@ -14,6 +14,7 @@ export { setNameShown, signCampaign, withdrawSignature } from './signing';
 export { discardCampaign, startCampaign } from './starting';
 export {
   auditSignatures,
+  countSignatureBursts,
   countSuspectSignatures,
   listSignatureBursts,
   undoVoiding,
