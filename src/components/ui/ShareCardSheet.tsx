@@ -49,7 +49,7 @@ export function ShareCardSheet({
               <Text variant="heading" serif color="white" style={styles.wordmark}>
                 Orillas
               </Text>
-              <Text variant="caption" color="onGradientMuted">
+              <Text variant="caption" color="onGradientMuted" style={styles.tagline}>
                 {t('common.tagline')}
               </Text>
             </Row>
@@ -73,5 +73,6 @@ export function ShareCardSheet({
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
   card: { gap: 12, padding: GUTTER, backgroundColor: palettes.light.navy },
-  wordmark: { flexGrow: 1, flexShrink: 0 },
+  wordmark: { flexGrow: 1, flexShrink: 0, marginRight: 12 },
+  tagline: { textAlign: 'right' },
 });
