@@ -1,9 +1,6 @@
 // npm test [-- LAYER [arguments for that layer's tool]]
 import { buildWeb, withApp, withEmulators } from './support/stacks';
 import { execFile } from 'node:child_process';
-import { mkdtempSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { main, run, runScript } from '../scripts/commands';
 
@@ -37,11 +34,8 @@ const tools = {
 async function runLayer(layer) {
   console.log(`Running ${layer}…`);
   const startedAt = Date.now();
-  // The release clears Metro's cache, which must not be the one that the journeys are using.
-  const env = {
-    ...process.env,
-    ...(layer === 'release' && { TMPDIR: mkdtempSync(join(tmpdir(), 'release')) }),
-  };
+  // Over so short a run, the emulator's optimising compiler costs more time than it saves.
+  const env = { ...process.env, JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
   const {
     code = 0,
     stdout,
@@ -58,7 +52,8 @@ async function runAll() {
   // The emulators' layers share ports and mostly wait, so the others run beside them.
   const lanes = [
     ['server', 'e2e'],
-    ['lint', 'types', 'domain', 'screens', 'release'],
+    // The release comes first: it clears Metro's cache, then fills it for the journeys' build.
+    ['release', 'lint', 'types', 'domain', 'screens'],
   ];
   const results = [];
   await Promise.all(

@@ -21,7 +21,7 @@ export async function withEmulators(work, withFunctions = false) {
 }
 
 export const buildWeb = () =>
-  run('expo', ['export', '--platform=web', '--no-minify', `--output-dir=${WEB_BUILD}`], {
+  run('expo', ['export', '--platform=web', `--output-dir=${WEB_BUILD}`], {
     ORILLAS_APP_ADAPTERS: 'dev/app/adapters.ts',
   });
 
