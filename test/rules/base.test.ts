@@ -18,7 +18,10 @@ test.each([{ role: 'staff' }, { proUntil: 9e12 }, { suspendedUntil: null }])(
   },
 );
 
-test.each(['rateLimits/any', 'unknown/any'])('%s is closed to every client', async (path) => {
-  expect(await whoReads(cast, path)).toEqual([]);
-  expect(await whoWrites(cast, path)).toEqual([]);
-});
+test.each(['rateLimits/any', 'retiredSlugs/any', 'unknown/any'])(
+  '%s is closed to every client',
+  async (path) => {
+    expect(await whoReads(cast, path)).toEqual([]);
+    expect(await whoWrites(cast, path)).toEqual([]);
+  },
+);
